@@ -1,0 +1,35 @@
+import { Piscina } from 'piscina';
+
+export interface RenderJob {
+  photo: Uint8Array;
+  prompt: string;
+}
+
+/** A picture, or why this request cannot have one. */
+export type RenderOutcome = { jpeg: Uint8Array } | { code: string; message: string };
+
+export interface RenderPool {
+  render(job: RenderJob): Promise<RenderOutcome>;
+  warmUp(): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Worker threads that start on first use and then stay, with their networks loaded. */
+export function createRenderPool(threads: number): RenderPool {
+  let started: Piscina | undefined;
+
+  function workers(): Piscina {
+    started ??= new Piscina({
+      filename: new URL('./worker-entry.js', import.meta.url).href,
+      minThreads: threads,
+      maxThreads: threads,
+    });
+    return started;
+  }
+
+  return {
+    render: (job) => workers().run(job, { name: 'render' }),
+    warmUp: () => workers().run(undefined, { name: 'warmUp' }),
+    close: async () => started?.destroy(),
+  };
+}

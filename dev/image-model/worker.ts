@@ -1,0 +1,26 @@
+import { readFile } from 'node:fs/promises';
+import { RECIPES } from '../../art/recipes';
+import { analysePhoto, restyle } from '../preview-renderer';
+import { decodePhoto, toSharp } from '../preview-renderer/raster/codec';
+import { previewMark } from './mark';
+import { readPrompt } from './read-prompt';
+import type { RenderJob, RenderOutcome } from './render-pool';
+
+export async function render({ photo, prompt }: RenderJob): Promise<RenderOutcome> {
+  const wish = readPrompt(prompt);
+  if (!wish) return { code: 'unknown_style', message: 'The prompt names no hairstyle from the catalogue.' };
+  const before = await decodePhoto(photo).catch(() => undefined);
+  if (!before) return { code: 'invalid_image', message: 'The image cannot be read.' };
+  const analysis = await analysePhoto(before);
+  if (!analysis) return { code: 'no_face', message: 'There is no face in the image.' };
+
+  const after = restyle(analysis, RECIPES[wish.styleId], wish.swatch);
+  const marked = toSharp(after).composite([previewMark(after)]);
+  return { jpeg: await marked.jpeg({ quality: 93, chromaSubsampling: '4:4:4' }).toBuffer() };
+}
+
+/** One whole try-on loads the networks, and lets the compiler find the hot loops. */
+export async function warmUp(): Promise<void> {
+  const photo = await readFile(new URL('../samples/long-hair-woman.jpg', import.meta.url));
+  await render({ photo, prompt: '"Flapper bob"' });
+}

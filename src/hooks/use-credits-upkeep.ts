@@ -1,0 +1,46 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+import { BALANCE } from '@/i18n/balance';
+import { loadBackend } from '@/services/backend';
+import { carryCreditsOver } from '@/services/billing/recovery-code';
+import { billing } from '@/services/billing/adapter';
+import { onReconnect } from '@/services/network';
+import { showToast } from '@/services/toast';
+import { useProfile } from '@/stores/profile';
+import { usePurchase } from '@/stores/purchase';
+import { useQuota } from '@/stores/quota';
+import { useMessages } from './use-messages';
+import { afterPaint } from './after-paint';
+
+async function refreshCredits(): Promise<void> {
+  const { refresh, accept } = useQuota.getState();
+  await refresh();
+  // A failure leaves the code in the keychain, for the next time.
+  const quota = await loadBackend()
+    .then(carryCreditsOver)
+    .catch(() => null);
+  if (quota) accept(quota);
+}
+
+/**
+ * Keeps the balance true, and delivers purchases that were cut short: at launch, on Agree (which is what
+ * creates the session), on return to the foreground and when the connection comes back.
+ */
+export function useCreditsUpkeep(): void {
+  const t = useMessages(BALANCE);
+  const restored = useQuota((state) => state.restored);
+  const consented = useProfile((state) => state.consentAt !== null);
+
+  const catchUp = useEffectEvent(async () => {
+    if (consented) await refreshCredits();
+    if (await usePurchase.getState().replay()) showToast({ kind: 'success', message: t.packAdded });
+  });
+
+  useEffect(() => {
+    if (!restored) return;
+    const run = (): void => void catchUp();
+    const foreground = AppState.addEventListener('change', (state) => state === 'active' && run());
+    const stops = [afterPaint(run), onReconnect(run), billing?.onUpdate(run), () => foreground.remove()];
+    return () => stops.forEach((stop) => stop?.());
+  }, [restored, consented]);
+}

@@ -1,0 +1,22 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+/* The web's view capture measures baselines with this probe, which Tailwind's reset would make a block. */
+body > div > span + img {
+  display: inline-block;
+}
+
+/* See src/app/+html.tsx. */
+html[data-waiting] #root {
+  visibility: hidden;
+}
+
+body {
+  background-color: rgb(var(--fill-strong));
+}
+
+/* Japanese lines break between phrases, as they do on a phone. */
+html[lang='ja'] {
+  word-break: auto-phrase;
+}

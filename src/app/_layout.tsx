@@ -1,0 +1,20 @@
+import '../../global.css';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { AppFrame } from '@/components/shell/app-frame';
+import { appWindow } from '@/services/window';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/crash-screen';
+
+appWindow.cover();
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppFrame>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(drawer)" />
+        <Stack.Screen name="welcome" options={{ animation: 'none' }} />
+      </Stack>
+    </AppFrame>
+  );
+}

@@ -1,0 +1,30 @@
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+import { useMessages } from '@/hooks/use-messages';
+import { COMMON } from '@/i18n/common';
+import { SHELL } from '@/i18n/shell';
+import { appWindow } from '@/services/window';
+
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const t = useMessages(SHELL);
+  const common = useMessages(COMMON);
+  // The fault may have come before the app was uncovered.
+  useEffect(() => appWindow.reveal(), []);
+
+  async function goHome(): Promise<void> {
+    router.replace('/');
+    await retry();
+  }
+
+  return (
+    <Screen header={null} backdrop>
+      <EmptyState icon="content-cut" {...t.crash}>
+        <Button label={common.retry} onPress={retry} />
+        <Button variant="quiet" label={t.goHome} onPress={goHome} />
+      </EmptyState>
+    </Screen>
+  );
+}

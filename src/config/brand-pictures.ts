@@ -1,0 +1,4 @@
+export const WELCOME_PICTURES: Record<'before' | 'after', number> = {
+  before: require('@assets/welcome/before.webp'),
+  after: require('@assets/welcome/after.webp'),
+};

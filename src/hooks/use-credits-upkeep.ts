@@ -6,20 +6,22 @@ import { carryCreditsOver } from '@/services/billing/recovery-code';
 import { billing } from '@/services/billing/adapter';
 import { onReconnect } from '@/services/network';
 import { showToast } from '@/services/toast';
+import { renewPlus } from '@/stores/plus';
 import { useProfile } from '@/stores/profile';
 import { usePurchase } from '@/stores/purchase';
 import { useQuota } from '@/stores/quota';
 import { useMessages } from './use-messages';
 import { afterPaint } from './after-paint';
 
+async function recoverOwnPack(): Promise<void> {
+  const quota = await carryCreditsOver(await loadBackend());
+  if (quota) useQuota.getState().accept(quota);
+}
+
 async function refreshCredits(): Promise<void> {
-  const { refresh, accept } = useQuota.getState();
-  await refresh();
-  // A failure leaves the code in the keychain, for the next time.
-  const quota = await loadBackend()
-    .then(carryCreditsOver)
-    .catch(() => null);
-  if (quota) accept(quota);
+  await useQuota.getState().refresh();
+  // Nobody is waiting for these, and one that fails is tried again the next time.
+  for (const chore of [recoverOwnPack, renewPlus]) await chore().catch(() => undefined);
 }
 
 /**

@@ -31,7 +31,8 @@ interface PurchaseState {
 }
 
 const BUSY: PurchaseStep[] = ['paying', 'confirming'];
-const OPEN: PurchaseStep[] = [...BUSY, 'pending', 'unconfirmed'];
+// Not `pending`: a store says nothing when such a payment is declined, and the user must be able to buy again.
+const OPEN: PurchaseStep[] = [...BUSY, 'unconfirmed'];
 
 /** Verifies, and only then finishes: until it is finished, the store keeps the receipt for another try. */
 async function deliver(store: Billing, purchase: Purchase): Promise<PurchaseStep> {

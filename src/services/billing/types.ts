@@ -16,8 +16,10 @@ export interface Billing {
   getPack: () => Promise<Pack>;
   /** Shows the store's sheet. Rejects when the payment fails. */
   buy: () => Promise<BuyResult>;
-  /** The Plus subscriptions of the store account. Packs are never restored. */
+  /** The Plus subscriptions of the store account. It may ask the user to sign in. Packs are never restored. */
   restore: () => Promise<Purchase[]>;
+  /** The running Plus subscriptions that the device already knows of. It shows nothing. */
+  subscriptions: () => Promise<Purchase[]>;
   /** Packs that have not been finished, whichever launch began them. */
   unfinished: () => Promise<Purchase[]>;
   /** Tells the store that the credits have been delivered. */

@@ -15,11 +15,14 @@ interface Answer<T> {
 }
 
 /** Runs a memoised query, and again whenever the records change. The last value stays while the next loads. */
-export function useRecordsQuery<T>(load: () => Promise<T>): QueryState & { value: T | undefined } {
+export function useRecordsQuery<T>(
+  load: () => Promise<T>,
+  { live = true } = {},
+): QueryState & { value: T | undefined } {
   const [answer, setAnswer] = useState<Answer<T>>();
   const [round, retry] = useReducer((count: number) => count + 1, 0);
 
-  useEffect(() => onRecordsChanged(retry), []);
+  useEffect(() => (live ? onRecordsChanged(retry) : undefined), [live]);
   useEffect(() => {
     let isLatest = true;
     load().then(

@@ -10,6 +10,7 @@ interface ExportPictureProps {
   /** A stored file, or else a bundled `source`. */
   path?: string;
   source?: ImageSourcePropType;
+  fit?: 'cover' | 'contain';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,7 +35,7 @@ function useHoldsCapture(isLoading: boolean): void {
   }, [isLoading, loads]);
 }
 
-function Frame({ path, source, style }: ExportPictureProps): ReactElement {
+function Frame({ path, source, fit = 'cover', style }: ExportPictureProps): ReactElement {
   const uri = useStoredUri(path);
   const [outcome, setOutcome] = useState<'loaded' | 'failed'>();
   // The web's Image loads again whenever it is given a new handler.
@@ -51,7 +52,7 @@ function Frame({ path, source, style }: ExportPictureProps): ReactElement {
         // React Native's own Image, since the web capture ignores expo-image's contentFit.
         <Image
           source={shown}
-          resizeMode="cover"
+          resizeMode={fit}
           fadeDuration={0}
           style={{ position: 'absolute', width: '100%', height: '100%' }}
           onLoad={onLoad}

@@ -1,3 +1,4 @@
+import { files } from '@/services/files';
 import type { Generation, PendingGeneration } from '@/types/generation';
 import { inTurn, read } from './connection';
 
@@ -27,11 +28,12 @@ export async function findGeneration(id: string): Promise<Generation | null> {
   return row && fromRow(row);
 }
 
-export async function countGenerations(): Promise<number> {
-  const row = await read((db) =>
-    db.getFirstAsync<{ count: number }>(`SELECT count(*) AS count ${IN_HISTORY}`),
-  );
-  return row?.count ?? 0;
+/** The entries in History, and the size of all the app's pictures. */
+export function measureStorage(): Promise<{ generations: number; bytes: number }> {
+  return inTurn(async (db) => {
+    const row = await db.getFirstAsync<{ count: number }>(`SELECT count(*) AS count ${IN_HISTORY}`);
+    return { generations: row?.count ?? 0, bytes: await files.bytesUsed() };
+  });
 }
 
 /** Oldest first. A try-on that is under way right now is among them. */

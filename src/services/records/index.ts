@@ -1,4 +1,4 @@
-export { findCard, saveCard, saveExportedCard } from './cards';
+export { findCard, saveCard, saveCardPicture } from './cards';
 export { onRecordsChanged } from './connection';
 export {
   deleteEverything,
@@ -7,5 +7,5 @@ export {
   restoreGenerations,
   tidyRecords,
 } from './deletion';
-export { countGenerations, findGeneration, listGenerations, pendingGenerations } from './find-generations';
+export { findGeneration, listGenerations, measureStorage, pendingGenerations } from './find-generations';
 export { beginGeneration, failGeneration, finishGeneration } from './save-generation';

@@ -2,13 +2,10 @@ import { readFileSync } from 'node:fs';
 import { Image } from 'expo-image';
 import sharp from 'sharp';
 import { CACHE, device } from '../../../test/native/mocks/device';
-import { ImageManipulator, unreleased } from '../../../test/native/mocks/image-manipulator';
+import { ImageManipulator, unreleased } from '../../../test/native/mocks/expo-image-manipulator';
 import { differenceOf, DRAWN, metadataIn, SELFIE } from '../../../test/support/drawn-photos';
 import { preparePhoto } from './prepare-photo';
 
-jest.mock('expo-crypto', () => jest.requireActual('../../../test/native/mocks/expo-crypto'));
-jest.mock('expo-file-system', () => jest.requireActual('../../../test/native/mocks/expo-file-system'));
-jest.mock('expo-image-manipulator', () => jest.requireActual('../../../test/native/mocks/image-manipulator'));
 jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn() } }));
 
 const PICKED = `${CACHE}/ImagePicker/picked`;

@@ -38,7 +38,16 @@ export default {
       ...shared,
       displayName: 'logic',
       testMatch: ['<rootDir>/src/**/*.test.ts', '!**/*.native.test.ts'],
-      transform: { '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
+      transform: {
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: ['babel-preset-expo'],
+            plugins: ['@babel/plugin-transform-dynamic-import'],
+          },
+        ],
+      },
       transformIgnorePatterns: ['/node_modules/(?!expo/virtual|@noble)'],
     },
     phone('ios'),

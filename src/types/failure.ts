@@ -10,7 +10,6 @@ type PhotoKind =
   | 'severalFaces'
   | 'faceTooSmall';
 type StorageKind = 'diskFull' | 'newerRecords' | 'damagedRecords' | 'otherTab' | 'storageUnavailable';
-type BillingKind = 'billingUnavailable' | 'purchaseFailed';
 
 /** Everything that can go wrong in the app. Each screen words the kinds that it can meet. */
 export type Failure =
@@ -20,7 +19,7 @@ export type Failure =
       noCreditUsed?: boolean;
     }
   | { kind: 'permissionDenied'; permission: 'camera' | 'library' | 'save' }
-  | { kind: PhotoKind | StorageKind | BillingKind | 'unexpected' };
+  | { kind: PhotoKind | StorageKind | 'unexpected' };
 
 export type FailureKind = Failure['kind'];
 

@@ -35,6 +35,14 @@ export const DRAWN = {
     scene(1200, 800, { left: 0, top: 0, width: 600 }, { file: OTHER_SELFIE, left: 600, top: 0, width: 600 }),
   distant: () => scene(600, 800, { left: 195, top: 260, width: 210 }),
   tiny: () => sharp(SELFIE).resize(300).toBuffer(),
+  /** Only its header says 300 MP, which is all that may be read of it. */
+  async enormous() {
+    const jpeg = await scene(8, 8);
+    const frame = jpeg.indexOf('ffc0', 0, 'hex');
+    jpeg.writeUInt16BE(15_000, frame + 5);
+    jpeg.writeUInt16BE(20_000, frame + 7);
+    return jpeg;
+  },
   twelveMegapixels: () => sharp(SELFIE).resize(3024, 4032).jpeg({ quality: 95 }).toBuffer(),
   cutOut: () =>
     sharp(SELFIE)

@@ -1,11 +1,10 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
-import WebSocket from 'ws';
-import { createBackend } from '@/services/backend/create-backend';
 import type { BackendPlatform } from '@/services/backend/types';
+import { createNodeBackend, memoryKeychain } from '../../dev/commands/node-backend';
 
 export const FRESH_QUOTA = {
   monthKey: '2027-01',
@@ -53,18 +52,10 @@ export async function startScriptedSupabase(overrides: Partial<BackendPlatform> 
   const secrets = new Map<string, string>();
   const session = () => JSON.parse(secrets.get('session')!);
   return {
-    backend: createBackend({
-      project: { url, anonKey: 'public-key', realtime: { transport: WebSocket as never } },
-      keychain: {
-        read: async (name) => secrets.get(name) ?? null,
-        write: async (name, value) => void secrets.set(name, value),
-      },
-      prove: async ({ text }) => ({ kind: 'playIntegrity', token: text }),
-      sha256Hex: async (text) => createHash('sha256').update(text).digest('hex'),
-      isOnline: async () => true,
-      hasConsent: () => true,
-      ...overrides,
-    }),
+    backend: createNodeBackend(
+      { url, anonKey: 'public-key' },
+      { keychain: memoryKeychain(secrets), ...overrides },
+    ),
     requests,
     routes: () => requests.map(({ route }) => route),
     replyNext: (route: string, ...replies: Reply[]) => scripted.set(route, replies),

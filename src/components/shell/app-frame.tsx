@@ -4,6 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ConsentSheet } from '@/components/consent/consent-sheet';
+import { BillingHost } from '@/components/store/billing-host';
 import { ICON_FONT } from '@/components/ui/icon';
 import { ToastHost } from '@/components/ui/toast';
 import { FONT_FILES } from '@/config/fonts';
@@ -11,6 +12,7 @@ import { PALETTES } from '@/config/theme';
 import { useLaunch } from '@/hooks/use-launch';
 import { useScheme } from '@/hooks/use-theme';
 import { PageTitle } from './page-title';
+import { Upkeep } from './upkeep';
 
 const FONTS = { ...FONT_FILES, ...ICON_FONT };
 
@@ -34,7 +36,9 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement | null {
             {children}
           </View>
         </View>
+        <Upkeep />
         <ConsentSheet />
+        <BillingHost />
         <ToastHost />
       </ThemeProvider>
     </GestureHandlerRootView>

@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import type { DrawerNavigationProp } from 'expo-router/drawer';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { QuotaChip } from '@/components/store/quota-chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useMessages } from '@/hooks/use-messages';
@@ -22,5 +23,5 @@ export function TabHeader({ title, actions }: { title: string; actions?: ReactNo
 }
 
 export function HomeHeader(): ReactElement {
-  return <TabHeader title={APP_NAME} />;
+  return <TabHeader title={APP_NAME} actions={<QuotaChip />} />;
 }

@@ -35,7 +35,7 @@ export function Notice({
     >
       <View className="flex-row gap-3">
         <Icon name={icon} tone={tint} size={title ? 22 : 20} />
-        <View className="flex-1 gap-0.5">
+        <View className="shrink grow gap-0.5">
           {title !== undefined && (
             <Text weight="semibold" tone={tint}>
               {title}

@@ -1,0 +1,1 @@
+export { GeneratingScreen as default } from '@/components/try-on/generating-screen';

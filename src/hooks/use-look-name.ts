@@ -1,0 +1,15 @@
+import type { HairColour } from '@contract/hair-colours';
+import { styleById, styleText } from '@/catalogue/styles';
+import { HAIR_COLOUR_NAMES } from '@/i18n/hair-colours';
+import { useLanguage } from './use-messages';
+
+/** Names a try-on by its style, and by its colour if that was changed. */
+export function useLookName(): (look: { styleId: string; colour: HairColour }) => string {
+  const language = useLanguage();
+  return ({ styleId, colour }) => {
+    const style = styleById(styleId);
+    // A later catalogue may have dropped a style that History still holds.
+    const name = style ? styleText(style, language).name : styleId;
+    return colour === 'keep' ? name : `${name} · ${HAIR_COLOUR_NAMES[language][colour]}`;
+  };
+}

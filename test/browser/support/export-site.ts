@@ -1,0 +1,1 @@
+export { exportTestSite as default } from '../../support/site';

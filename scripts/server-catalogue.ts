@@ -1,19 +1,34 @@
 import { readFile, writeFile } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
-
+import { problemsIn } from '@/catalogue/schema';
 import type { Style } from '@/catalogue/types';
 
-const STYLES_FILE = new URL('../src/catalogue/styles.json', import.meta.url);
-const SERVER_FILE = new URL('../supabase/functions/_shared/catalogue.json', import.meta.url);
+export const STYLES_FILE = new URL('../src/catalogue/styles.json', import.meta.url);
+export const SERVER_FILE = new URL('../supabase/functions/_shared/catalogue.json', import.meta.url);
+
+function parse(bytes: Uint8Array): unknown {
+  try {
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch (cause) {
+    throw new Error(`styles.json is not JSON in UTF-8: ${(cause as Error).message}`, { cause });
+  }
+}
+
+/** The server's copy of a styles.json. A mistake throws, with the style's id and the field. */
+export function serverCatalogueOf(stylesJson: Uint8Array): string {
+  const styles = parse(stylesJson);
+  const problems = problemsIn(styles);
+  if (problems.length > 0) throw new Error(['styles.json needs correcting:', ...problems].join('\n  '));
+
+  const entries = (styles as Style[]).map(
+    ({ id, name, promptHints, length, features: { bangs, flow, texture } }) => [
+      id,
+      { name, promptHints, length, features: { bangs, flow, texture } },
+    ],
+  );
+  return `${JSON.stringify(Object.fromEntries(entries), null, 2)}\n`;
+}
 
 /** The server builds prompts from its own copy, so no text from a client reaches the model. */
 export async function writeServerCatalogue(): Promise<void> {
-  const styles: Style[] = JSON.parse(await readFile(STYLES_FILE, 'utf8'));
-  const entries = styles.map(({ id, name, promptHints, length, features }) => [
-    id,
-    { name, promptHints, length, features },
-  ]);
-  await writeFile(SERVER_FILE, `${JSON.stringify(Object.fromEntries(entries), null, 2)}\n`);
+  await writeFile(SERVER_FILE, serverCatalogueOf(await readFile(STYLES_FILE)));
 }
-
-if (process.argv[1] === fileURLToPath(import.meta.url)) await writeServerCatalogue();

@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import type { Billing } from '@/services/billing/types';
-import { deviceLanguage } from '@/services/device-language';
 import { keyValueStore } from '@/services/key-value-store';
 import { useProfile } from '@/stores/profile';
 import { createTestStore } from './test-store';
@@ -8,8 +7,8 @@ import { TEST_STORE } from './test-store-messages';
 import { shopper, TestStoreSheet } from './test-store-sheet';
 
 function price(): string {
-  const { language } = useProfile.getState();
-  return TEST_STORE[language === 'system' ? deviceLanguage() : language].price;
+  const { language, deviceLanguage } = useProfile.getState();
+  return TEST_STORE[language === 'system' ? deviceLanguage : language].price;
 }
 
 export const billing: Billing = {

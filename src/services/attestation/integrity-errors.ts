@@ -17,6 +17,6 @@ export function hasIntegrityCode(error: unknown, codes: readonly string[]): bool
 export function integrityFailure(error: unknown): AppError {
   if (error instanceof AppError) return error;
   if (hasIntegrityCode(error, ['TOO_MANY_REQUESTS'])) return new AppError({ kind: 'rateLimited' });
-  const kind = hasIntegrityCode(error, PASSING) ? 'connectionLost' : 'attestationRefused';
+  const kind = hasIntegrityCode(error, PASSING) ? 'unreachable' : 'attestationRefused';
   return new AppError({ kind }, { cause: error });
 }

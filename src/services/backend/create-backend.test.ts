@@ -30,7 +30,7 @@ describe('the anonymous id', () => {
   });
 
   const outages: [string, Reply, string][] = [
-    ['a dropped connection', 'hang up', 'connectionLost'],
+    ['a dropped connection', 'hang up', 'unreachable'],
     ['a 429', { status: 429, body: { error_code: 'over_request_rate_limit' } }, 'rateLimited'],
     ['a 500', { status: 500, body: {} }, 'serverError'],
     ['a 503 page', { status: 503, body: '<h1>Unavailable</h1>' }, 'serverError'],
@@ -135,7 +135,7 @@ describe('generate', () => {
     ],
     ["a gateway's page", { status: 504, body: '<h1>Timeout</h1>' }, { kind: 'serverError' }],
     ['an answer without a picture', { status: 200, body: {} }, { kind: 'serverError' }],
-    ['a dropped connection', 'hang up', { kind: 'connectionLost' }],
+    ['a dropped connection', 'hang up', { kind: 'unreachable' }],
   ];
   test.each(failures)('says only what it knows of the credit after %s', async (_name, reply, failure) => {
     const backend = await start();

@@ -30,8 +30,9 @@ interface CallOptions extends TransferOptions {
 
 function unlessAborted<T>(work: Promise<T>, signal?: AbortSignal): Promise<T> {
   return new Promise((resolve, reject) => {
-    signal?.addEventListener('abort', () => reject(new AppError({ kind: 'cancelled' })));
-    work.then(resolve, reject);
+    const cancel = (): void => reject(new AppError({ kind: 'cancelled' }));
+    signal?.addEventListener('abort', cancel);
+    work.then(resolve, reject).finally(() => signal?.removeEventListener('abort', cancel));
   });
 }
 

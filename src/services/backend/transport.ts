@@ -10,7 +10,7 @@ function unanswered(error: unknown): AppError {
   if (isCancel(error)) return new AppError({ kind: 'cancelled' });
   const timedOut = isAxiosError(error) && error.code === AxiosError.ETIMEDOUT;
   // An axios error holds the photo and the token, so it is not passed on as the cause.
-  return new AppError({ kind: timedOut ? 'timeout' : 'connectionLost' });
+  return new AppError({ kind: timedOut ? 'timeout' : 'unreachable' });
 }
 
 /** For a refusal in someone else's words: a gateway's, a proxy's or Auth's. */

@@ -14,7 +14,7 @@ export const exporter: Exporter = {
     const size = { width: width / ratio, height: height / ratio };
     const base64 = await captureRef(view, { ...size, format, quality: JPEG_QUALITY, result: 'base64' });
     // Fractional points can round to a pixel more.
-    return resizePicture(base64, { width, height, format, quality: JPEG_QUALITY });
+    return resizePicture(base64, { width, height, format });
   },
 
   async save(uri) {

@@ -1,9 +1,5 @@
 import type { View } from 'react-native';
-import type { Size } from '@/types/size';
-
-export interface PictureFormat extends Size {
-  format: 'png' | 'jpg';
-}
+import type { PictureFormat } from '@/services/files/resize-picture';
 
 export const JPEG_QUALITY = 0.92;
 

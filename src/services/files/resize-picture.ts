@@ -1,26 +1,19 @@
-import { File } from 'expo-file-system';
+import { fromByteArray } from 'base64-js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { encode, releasing, render, renderRegion } from '@/services/photo/reader/native-image';
+import type { Size } from '@/types/size';
 
-interface Target {
-  width: number;
-  /** Left out, it follows the width. */
-  height?: number;
+export interface PictureFormat extends Size {
   format: 'png' | 'jpg';
-  quality: number;
 }
 
 /** Takes and gives base64. A picture that already has the size comes back as it is. */
-export async function resizePicture(base64: string, { format, quality, ...size }: Target): Promise<string> {
+export async function resizePicture(base64: string, { format, ...size }: PictureFormat): Promise<string> {
   const type = format === 'png' ? SaveFormat.PNG : SaveFormat.JPEG;
-  const editor = ImageManipulator.manipulate(`data:image/${type};base64,${base64}`);
-  const { width, height } = await editor.renderAsync();
-  if (width === size.width && height === (size.height ?? height)) return base64;
-
-  const resized = await editor.resize(size).renderAsync();
-  const cached = new File((await resized.saveAsync({ format: type, compress: quality })).uri);
-  try {
-    return await cached.base64();
-  } finally {
-    cached.delete();
-  }
+  const picture = await render(ImageManipulator.manipulate(`data:image/${type};base64,${base64}`));
+  return releasing(picture, async ({ width, height }) => {
+    if (width === size.width && height === size.height) return base64;
+    const resized = await renderRegion(picture, { x: 0, y: 0, width, height }, size);
+    return fromByteArray(await releasing(resized, () => encode(resized, type)));
+  });
 }

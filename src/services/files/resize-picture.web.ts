@@ -2,10 +2,7 @@ import { toByteArray } from 'base64-js';
 import type * as Native from './resize-picture';
 
 /** The browser scales off the main thread, where expo-image-manipulator would resample in JavaScript. */
-export const resizePicture: typeof Native.resizePicture = async (
-  base64,
-  { width, height, format, quality },
-) => {
+export const resizePicture: typeof Native.resizePicture = async (base64, { width, height, format }) => {
   const bitmap = await createImageBitmap(new Blob([toByteArray(base64) as Uint8Array<ArrayBuffer>]), {
     resizeWidth: width,
     resizeHeight: height,
@@ -15,5 +12,5 @@ export const resizePicture: typeof Native.resizePicture = async (
   canvas.width = bitmap.width;
   canvas.height = bitmap.height;
   canvas.getContext('2d')?.drawImage(bitmap, 0, 0);
-  return canvas.toDataURL(format === 'png' ? 'image/png' : 'image/jpeg', quality).split(',')[1];
+  return canvas.toDataURL(format === 'png' ? 'image/png' : 'image/jpeg').split(',')[1];
 };

@@ -7,14 +7,25 @@ const listeners = new Set<() => void>();
 let connection: Promise<SQLiteDatabase> | undefined;
 let lastTurn: Promise<unknown> = Promise.resolve();
 
+/** Remembers a connection unless it fails, so that the next use tries again. */
+function hold(opening: Promise<SQLiteDatabase>): Promise<SQLiteDatabase> {
+  connection = opening;
+  opening.catch(() => {
+    if (connection === opening) connection = undefined;
+  });
+  return opening;
+}
+
 function connect(): Promise<SQLiteDatabase> {
-  connection ??= import('./database')
-    .then(({ openDatabase }) => openDatabase())
-    .catch((error: unknown) => {
-      connection = undefined;
-      throw error;
-    });
-  return connection;
+  return connection ?? hold(import('./database').then(({ openDatabase }) => openDatabase()));
+}
+
+/** Swaps a damaged database for an empty one. */
+export function replaceDatabase(): Promise<unknown> {
+  const closed = connection?.then((db) => db.closeAsync()).catch(() => undefined);
+  return hold(
+    Promise.all([import('./database'), closed]).then(([{ openEmptyDatabase }]) => openEmptyDatabase()),
+  );
 }
 
 export async function read<T>(work: Work<T>): Promise<T> {

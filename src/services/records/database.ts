@@ -3,7 +3,7 @@ import { AppError } from '@/types/failure';
 import { FORMAT_VERSION, MIGRATIONS } from './migrations';
 import { claimSoleAccess } from './sole-access';
 
-export const DATABASE_NAME = 'records.db';
+const DATABASE_NAME = 'records.db';
 
 async function migrate(db: SQLiteDatabase): Promise<void> {
   const row = await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
@@ -29,6 +29,7 @@ export async function openDatabase(): Promise<SQLiteDatabase> {
   }
 }
 
-export function deleteDatabase(): Promise<void> {
-  return deleteDatabaseAsync(DATABASE_NAME);
+export async function openEmptyDatabase(): Promise<SQLiteDatabase> {
+  await deleteDatabaseAsync(DATABASE_NAME);
+  return openDatabase();
 }

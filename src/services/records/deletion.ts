@@ -1,6 +1,6 @@
 import { eraseFilesOutside, files, SCRATCH_FOLDER } from '@/services/files';
 import { failureOf } from '@/types/failure';
-import { change, inTurn } from './connection';
+import { change, inTurn, replaceDatabase } from './connection';
 import { HISTORY_FOLDER, sweepFiles } from './history-files';
 
 const AMONG_IDS = 'id IN (SELECT value FROM json_each(?))';
@@ -55,9 +55,11 @@ export async function deleteEverything(): Promise<void> {
   try {
     await eraseRecords();
   } catch (error) {
-    if (failureOf(error).kind !== 'damagedRecords') throw error;
-    const { deleteDatabase } = await import('./database');
-    await deleteDatabase();
+    const { kind } = failureOf(error);
+    if (kind === 'damagedRecords') await replaceDatabase();
+    // SQLite needs room even to delete, so on a full disk the pictures go before their rows.
+    else if (kind === 'diskFull') await files.remove(HISTORY_FOLDER);
+    else throw error;
     await eraseRecords();
   }
 }

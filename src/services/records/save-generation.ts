@@ -7,7 +7,7 @@ import { change, inTurn } from './connection';
 import { historyPath, sweepFiles } from './history-files';
 
 /** A History row's picture at three pixels a point. */
-const THUMBNAIL = { width: 192, format: 'jpg', quality: 0.8 } as const;
+const THUMBNAIL_WIDTH = 192;
 
 type Request = Omit<PendingGeneration, 'createdAt'> & { before: Jpeg };
 type Outcome = Pick<Generation, 'creditSource'> & { after: Jpeg };
@@ -30,7 +30,8 @@ export function beginGeneration({ id, styleId, colour, before }: Request): Promi
 
 async function writeThumbnail(id: string, after: Jpeg): Promise<string> {
   const path = historyPath(`thumbnail-${id}.jpg`);
-  await files.write(path, await resizePicture(after.base64, THUMBNAIL));
+  const size = { width: THUMBNAIL_WIDTH, height: Math.round((THUMBNAIL_WIDTH * after.height) / after.width) };
+  await files.write(path, await resizePicture(after.base64, { ...size, format: 'jpg' }));
   return path;
 }
 

@@ -5,8 +5,13 @@ import { device } from './device';
 export async function openDatabaseAsync(name: string) {
   const { Database } = await initSqlJs();
   const db = new Database(device.databases.get(name)?.());
-  // export() closes the connection first, which rolls back whatever was not committed.
-  device.databases.set(name, () => db.export());
+  let inTransaction = false;
+
+  function committedFile() {
+    if (inTransaction) db.run('ROLLBACK');
+    inTransaction = false;
+    return db.export();
+  }
 
   async function getAllAsync<Row>(sql: string, params?: BindParams) {
     const statement = db.prepare(sql, params);
@@ -33,11 +38,12 @@ export async function openDatabaseAsync(name: string) {
       for (const statement of db.iterateStatements(sql)) {
         device.step();
         statement.step();
+        const keyword = /^\s*(BEGIN|COMMIT)/.exec(statement.getSQL())?.[1];
+        if (keyword) inTransaction = keyword === 'BEGIN';
+        device.databases.set(name, committedFile);
       }
     },
-    async closeAsync() {
-      db.export();
-    },
+    async closeAsync() {},
   };
 }
 

@@ -2,6 +2,7 @@
 export const ILLUSTRATION = {
   grounds: { peach: '#FFEFD5', rose: '#FBDDE1', lilac: '#E4E4F7', sky: '#D3F1FA' },
   ink: '#2A1E1C',
+  silhouette: '#BDBDE4',
   guide: '#E2602F',
   sun: '#F9B233',
   blush: '#F2765E',

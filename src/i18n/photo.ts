@@ -5,7 +5,11 @@ export const PHOTO = defineMessages(
     heading: 'See it on you',
     privacy: 'Your photo is checked on this device. Nothing is sent until you confirm.',
     you: 'You',
-    tips: { straight: 'Face the camera', light: 'Find soft, even light', room: 'Leave room for your hair' },
+    tips: {
+      straight: 'Look straight at the camera',
+      light: 'Find soft, even\u00a0light',
+      room: 'Leave room for your hair',
+    },
     samples: 'No selfie to hand?',
     takePhoto: 'Take a photo',
     chooseFromLibrary: 'Choose from library',
@@ -38,7 +42,7 @@ export const PHOTO = defineMessages(
     },
   },
   {
-    heading: '自分の写真で試してみましょう',
+    heading: '自分の写真で試す',
     privacy: '写真のチェックはこの端末で行います。決定するまで送信されません。',
     you: 'あなた',
     tips: { straight: '正面を向いて', light: '明るい場所で', room: '髪の周りに余白を' },

@@ -13,6 +13,8 @@ export type OfferedPhoto = ({ origin: 'new' } & FramedPhoto) | { origin: 'last';
 
 export interface PhotoPick {
   activity: 'restoring' | 'checking' | null;
+  /** The picker that has yet to answer. It may take a while to download the photo after it closes. */
+  awaited: PhotoSource | null;
   /** The latest photo that passed. It outlasts a refusal, so that the user can go back to it. */
   photo: OfferedPhoto | null;
   refusal: Failure | null;
@@ -35,7 +37,7 @@ export function createPhotoPick(): StoreApi<PhotoPick> {
   return createStore<PhotoPick>()((set, get) => {
     async function receive(arrival: Promise<PickedFile | null>): Promise<void> {
       try {
-        const file = await arrival;
+        const file = await arrival.finally(() => set({ awaited: null }));
         if (file) await get().check(file);
         else if (get().refusal?.kind === 'permissionDenied') set({ refusal: null });
       } catch (error) {
@@ -45,6 +47,7 @@ export function createPhotoPick(): StoreApi<PhotoPick> {
 
     return {
       activity: 'restoring',
+      awaited: null,
       photo: null,
       refusal: null,
 
@@ -62,7 +65,10 @@ export function createPhotoPick(): StoreApi<PhotoPick> {
         onOffer?.abort();
       },
 
-      pick: (source, styleId) => receive(notingStyle(styleId, () => pickPhoto(source))),
+      pick(source, styleId) {
+        set({ awaited: source });
+        return receive(notingStyle(styleId, () => pickPhoto(source)));
+      },
 
       async check(file) {
         if (hasLeft) return pictureReader.discard(file);

@@ -2,7 +2,7 @@
 import { resolve } from 'node:path';
 import sharp from 'sharp';
 
-export const SELFIE = resolve('dev/samples/bob-woman.jpg');
+export const SELFIE = resolve('dev/samples/long-hair-woman.jpg');
 export const OTHER_SELFIE = resolve('dev/samples/short-hair-man.jpg');
 
 interface Placed {

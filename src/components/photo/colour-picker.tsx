@@ -92,7 +92,11 @@ export function ColourPicker({ photo, ...choice }: ChoiceProps & { photo: Jpeg }
       <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4">
         <View role="radiogroup" aria-label={t.hairColour} className="flex-row gap-1 px-3">
           <Swatch colour="keep" {...choice}>
-            <Picture source={jpegUri(photo)} cachePolicy="none" contentPosition="top" className="flex-1" />
+            <Picture
+              source={jpegUri(photo)}
+              cachePolicy="none"
+              className="absolute -left-4 -top-1 h-[78px] w-[78px]"
+            />
           </Swatch>
           {HAIR_COLOURS.map(({ id, swatch }) => (
             <Swatch key={id} colour={id} {...choice}>

@@ -31,6 +31,7 @@ export function DrawnPerson({ who, transform }: DrawnPersonProps): ReactElement 
     <G transform={transform}>
       <Path d={HAIRCUTS[who].behind} fill={hair} />
       <Path d="M14 200l4-78c1-20 14-28 33-32h18c19 4 32 12 33 32l4 78Z" fill={top} />
+      <Path d="M35 134l-1 66M85 134l1 66" stroke={ILLUSTRATION.ink} strokeOpacity={0.25} strokeWidth={2.5} />
       <Path d="M52 70h16v15l3 5c-3 12-19 12-22 0l3-5Z" fill={shade} />
       <Ellipse cx={41} cy={58} rx={3} ry={4.5} fill={shade} />
       <Ellipse cx={79} cy={58} rx={3} ry={4.5} fill={shade} />

@@ -54,7 +54,7 @@ export function FrameEditor({ photo, onApply, onClose }: FrameEditorProps): Reac
 
   function apply(): void {
     setProgress('applying');
-    onApply(inWholePixels(movingFrame.get(), picture.size)).then(onClose, () => setProgress('failed'));
+    onApply(inWholePixels(frame, picture.size)).then(onClose, () => setProgress('failed'));
   }
 
   const footer = (

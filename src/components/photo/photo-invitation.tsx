@@ -11,7 +11,7 @@ import { PHOTO } from '@/i18n/photo';
 import { Illustration } from './illustration';
 
 const TIPS = ['straight', 'light', 'room'] as const;
-const CARD_SHARE_OF_HEIGHT = 0.2;
+const CARD_SHARE_OF_HEIGHT = 0.23;
 
 /** What Photo Pick shows before there is a photo: the style that is waiting, and how to take a good one. */
 export function PhotoInvitation({ styleId }: { styleId: string }): ReactElement {
@@ -23,7 +23,7 @@ export function PhotoInvitation({ styleId }: { styleId: string }): ReactElement 
       <View className="items-center gap-1">
         <View aria-hidden className="mb-4 mt-1 flex-row items-center">
           <View className="-rotate-6 rounded-[20px] bg-paper p-1" style={card}>
-            <Illustration name="empty" className="flex-1" />
+            <Illustration name="you" className="flex-1" />
             <Badge label={t.you} tint="paper-ink" className="absolute bottom-2.5 self-center" />
           </View>
           <View className="z-10 -mx-4 h-10 w-10 items-center justify-center rounded-full bg-accent">

@@ -1,5 +1,5 @@
 import type { HairColour } from '@contract/hair-colours';
-import { useState, type ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { styleText } from '@/catalogue/styles';
 import type { Style } from '@/catalogue/types';
 import { Button } from '@/components/ui/button';
@@ -26,7 +26,8 @@ export function PhotoPick({ hairstyle }: { hairstyle: Style }): ReactElement {
   const t = useMessages(PHOTO);
   const title = styleText(hairstyle, useLanguage()).name;
   const startTryOn = useStartTryOn();
-  const { activity, photo, refusal, pick, check, dismissRefusal, reframe, forgetLast } = usePhotoPick();
+  const { activity, awaited, photo, refusal, pick, check, dismissRefusal, reframe, forgetLast } =
+    usePhotoPick();
   const [colour, setColour] = useState<HairColour>('keep');
   const [isAdjusting, setAdjusting] = useState(false);
 
@@ -43,7 +44,7 @@ export function PhotoPick({ hairstyle }: { hairstyle: Style }): ReactElement {
 
   if (activity === 'checking' || refusal || !photo) {
     return (
-      <Screen {...page} footer={<SourceButtons onPick={pickFrom} />}>
+      <Screen {...page} footer={<SourceButtons awaited={awaited} onPick={pickFrom} />}>
         {activity === 'checking' ? (
           <CheckingPreview />
         ) : (
@@ -64,6 +65,8 @@ export function PhotoPick({ hairstyle }: { hairstyle: Style }): ReactElement {
     if (photo.origin === 'new') void keepLastPhoto(photo.jpeg.base64);
     startTryOn({ styleId: hairstyle.id, colour, photo: photo.jpeg });
   };
+  // As a transition it cannot overtake the reframed photo, so the old one is never uncovered.
+  const closeEditor = (): void => startTransition(() => setAdjusting(false));
   const forget = (): void => {
     forgetLast().catch(() => showToast({ kind: 'error', message: t.forgetFailed }));
   };
@@ -78,15 +81,17 @@ export function PhotoPick({ hairstyle }: { hairstyle: Style }): ReactElement {
           label={t.confirm}
           accessibilityHint={t.confirmHint}
           cost={1}
+          disabled={awaited !== null}
           onPress={confirm}
         />
       }
     >
       <PhotoPreview photo={photo} onAdjust={() => setAdjusting(true)} onForget={forget} />
-      <SourceButtons secondary onPick={pickFrom} />
+      <SourceButtons secondary awaited={awaited} onPick={pickFrom} />
       <ColourPicker photo={photo.jpeg} chosen={colour} onChoose={setColour} />
+      <SampleRow onChoose={check} />
       {isAdjusting && photo.origin === 'new' && (
-        <FrameEditor photo={photo} onApply={reframe} onClose={() => setAdjusting(false)} />
+        <FrameEditor photo={photo} onApply={reframe} onClose={closeEditor} />
       )}
     </Screen>
   );

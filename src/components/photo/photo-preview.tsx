@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
 import { Picture } from '@/components/ui/picture';
@@ -16,13 +17,17 @@ import type { OfferedPhoto } from '@/stores/photo-pick';
 import type { Size } from '@/types/size';
 import { jpegUri } from '@/services/photo/jpeg-uri';
 
-const SHARE_OF_HEIGHT = 0.5;
+/** The header, the buttons and the colours. The photo takes what they leave. */
+const HEIGHT_OF_THE_REST = 336;
+const LEAST_HEIGHT = 220;
 const PORTRAIT: Size = { width: 3, height: 4 };
 const STATUS_ICONS = { lastPhoto: 'history', framed: 'crop', ready: 'check-circle' } as const;
 
 function usePreviewSize(photo: Size): Size {
   const { width, height } = useViewport();
-  return fitInside(photo, { width: width - 2 * GUTTER, height: height * SHARE_OF_HEIGHT });
+  const { top, bottom } = useSafeAreaInsets();
+  const spare = height - top - bottom - HEIGHT_OF_THE_REST;
+  return fitInside(photo, { width: width - 2 * GUTTER, height: Math.max(spare, LEAST_HEIGHT) });
 }
 
 function statusOf(photo: OfferedPhoto): keyof typeof STATUS_ICONS {

@@ -31,7 +31,7 @@ export const COLLECTION_COLOURS = {
   classic: { light: '#FAF6EF', dark: '#181510', deep: '#4A3520', bright: '#EBDCC3', poster: 'bright' },
   impression: { light: '#F1F7FC', dark: '#0F161D', deep: '#17405F', bright: '#CBE3F6', poster: 'bright' },
   date: { light: '#FEF2F4', dark: '#1C1115', deep: '#7D1D3B', bright: '#FBD0D9', poster: 'bright' },
-  individual: { light: '#F1F0EA', dark: '#0B0B0C', deep: '#111111', bright: '#D9FF3F', poster: 'deep' },
+  individual: { light: '#F1F0EA', dark: '#222225', deep: '#0A0A0A', bright: '#D9FF3F', poster: 'deep' },
   fun: { light: '#FFF6D6', dark: '#1E1230', deep: '#55149B', bright: '#FFC4E4', poster: 'bright' },
   creative: { light: '#F3EEFF', dark: '#12152C', deep: '#32249A', bright: '#BDF2E4', poster: 'bright' },
 } satisfies Record<string, CollectionColours>;

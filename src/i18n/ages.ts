@@ -7,7 +7,7 @@ export const AGES = defineMessages(
     groups: {
       teens: {
         title: 'In your teens',
-        tagline: 'Try things. It grows back.',
+        tagline: 'It always grows back.',
         introduction:
           'Cuts that get through school, sport and a late alarm, and a few for working out who you are.',
         tip: 'Have them show you how to style it before you leave the chair, and mention any school rules first.',

@@ -9,7 +9,7 @@ export const COLLECTIONS = defineMessages(
       retro: 'Ten decades of hair',
       ageGroup: 'Ideas for where you are now',
       individual: 'Not for blending in',
-      fun: 'It is only hair',
+      fun: "It's only hair",
       creative: 'Cat ears, hearts and more',
     },
     introductions: {
@@ -19,8 +19,8 @@ export const COLLECTIONS = defineMessages(
         'For an interview, a first day or meeting the family: a clear face, tidy edges, and nothing that needs touching once you have left the house.',
       date: 'Hair that looks best from across a small table. These have movement and a soft outline, and are none the worse for the walk home.',
       individual:
-        'Hard lines, shaved sides and layers that break the rules on purpose. Take a picture to the salon, because words will not be enough.',
-      fun: 'Some are real haircuts for the brave, and some defy gravity. All of them are safe to try here.',
+        'Hard lines, shaved sides and layers that break the rules on purpose. Take a picture to the salon: words will not do.',
+      fun: 'Some are real haircuts for the brave, and some defy gravity. Here you can try them all without waiting for anything to grow back.',
       creative:
         'Hair sculpted into shapes that no salon would book. They are made to be tried on, saved and sent to a friend.',
     },

@@ -11,7 +11,7 @@ export const ERA_MESSAGES = defineMessages(
       1920: {
         title: 'The Jazz Age',
         introduction:
-          'Women queued at barbers’ shops to lose a lifetime of hair, and men polished theirs like shoes. Everything was small, close and shining, to fit under a cloche and survive the Charleston.',
+          'Women queued at barbers’ shops to lose a lifetime of hair, and men polished theirs like shoes. Everything was small and shining, to survive the Charleston.',
       },
       1930: {
         title: 'The silver screen',
@@ -44,7 +44,7 @@ export const ERA_MESSAGES = defineMessages(
           'Music television arrived, and so did mousse. Hair was permed, teased and sculpted until it filled the screen, and nobody asked whether it looked natural.',
       },
       1990: {
-        title: 'Supermodels and boy bands',
+        title: 'Catwalks and pop',
         introduction:
           'The hairspray washed out and shine came back. People took magazine pages to the salon, and wanted hair that bounced, flopped or danced until morning.',
       },

@@ -15,6 +15,7 @@ export const FINDER = defineMessages(
     find: 'Find styles',
     results: (count: number) => `Your top ${count}`,
     changeWishes: 'Change wishes',
+    summary: (flow: string, texture: string) => `${flow}. ${texture}.`,
     differs: (facts: string[]) => `Not quite as asked: ${facts.join(', ').toLowerCase()}`,
   },
   {
@@ -30,6 +31,7 @@ export const FINDER = defineMessages(
     find: 'スタイルを探す',
     results: (count) => `おすすめトップ${count}`,
     changeWishes: '希望を変える',
+    summary: (flow, texture) => `${flow}。${texture}。`,
     differs: (facts) => `希望と違う点：${facts.join('、')}`,
   },
 );

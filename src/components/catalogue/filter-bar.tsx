@@ -8,6 +8,7 @@ import { useMessages } from '@/hooks/use-messages';
 import { CATALOGUE } from '@/i18n/catalogue';
 import { STYLE_TERMS } from '@/i18n/style-terms';
 import { useBrowsing } from '@/stores/browsing';
+import { classNames } from '@/utils/class-names';
 
 function useOptionLabel(facet: Facet): (value: FacetValue | undefined) => string {
   const { any } = useMessages(CATALOGUE);
@@ -52,6 +53,9 @@ function FacetSheet({ facet, candidates, onClose }: FacetSheetProps): ReactEleme
   const name = useMessages(CATALOGUE).facets[facet];
   const labelOf = useOptionLabel(facet);
   const { filters, refine } = useBrowsing();
+  const options = countOptions(candidates, filters, facet);
+  // Two to a line, so "Any" takes a line of its own when it would leave the last one alone.
+  const anyAlone = options.length % 2 === 1;
 
   function choose(value: FacetValue | undefined): void {
     refine({ filters: { ...filters, [facet]: value } });
@@ -61,7 +65,7 @@ function FacetSheet({ facet, candidates, onClose }: FacetSheetProps): ReactEleme
   return (
     <Sheet open title={name} onClose={onClose}>
       <View role="radiogroup" aria-label={name} className="flex-row flex-wrap gap-2 pb-2">
-        {countOptions(candidates, filters, facet).map(({ value, count }) => (
+        {options.map(({ value, count }) => (
           <Chip
             key={value ?? 'any'}
             role="radio"
@@ -69,6 +73,10 @@ function FacetSheet({ facet, candidates, onClose }: FacetSheetProps): ReactEleme
             count={count}
             selected={value === filters[facet]}
             onPress={() => choose(value)}
+            className={classNames(
+              'grow justify-between',
+              value === undefined && anyAlone ? 'basis-full' : 'basis-2/5',
+            )}
           />
         ))}
       </View>

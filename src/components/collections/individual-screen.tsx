@@ -62,7 +62,7 @@ export function IndividualScreen(): ReactElement {
       layout="rows"
       renderStyle={(style, place) => <Cutting hairstyle={style} place={place} />}
     >
-      <Poster collection="individual" className="gap-4 rounded-none border-2 border-ink p-5">
+      <Poster collection="individual" className="gap-4 rounded-none border-b-8 border-ink p-5">
         <View className="flex-row items-center gap-1">
           <Text
             role="heading"

@@ -63,7 +63,7 @@ export function FinderScreen(): ReactElement {
       backdrop
       scrollRef={page}
       header={<TabHeader title={tabs.finder} />}
-      contentClassName="gap-5"
+
       footer={
         answered ? (
           <Button variant="outline" icon="tune-variant" label={t.changeWishes} onPress={turnPage} />

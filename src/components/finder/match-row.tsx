@@ -5,6 +5,7 @@ import { StyleRow } from '@/components/catalogue/style-row';
 import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { useMessages } from '@/hooks/use-messages';
+import { useStyleText } from '@/hooks/use-style-text';
 import { FINDER } from '@/i18n/finder';
 import { STYLE_TERMS } from '@/i18n/style-terms';
 
@@ -13,6 +14,7 @@ export function MatchRow({ match, rank }: { match: Match; rank: number }): React
   const t = useMessages(FINDER);
   const terms = useMessages(STYLE_TERMS);
   const { style, lengthMatches, matchingMoods, withinTime } = match;
+  const { flow, texture } = useStyleText(style).features;
   const facts = [
     { label: terms.length[style.length], met: lengthMatches },
     ...matchingMoods.map((mood) => ({ label: terms.mood[mood], met: true })),
@@ -22,6 +24,9 @@ export function MatchRow({ match, rank }: { match: Match; rank: number }): React
 
   return (
     <StyleRow hairstyle={style} rank={rank}>
+      <Text variant="small" className="mb-2">
+        {t.summary(flow, texture)}
+      </Text>
       <View className="flex-row flex-wrap gap-1">
         {facts.map(
           ({ label, met }) =>

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { stylesIn } from '@/catalogue/collections';
-import { leading } from '@/catalogue/order';
-import { styleById, STYLES } from '@/catalogue/styles';
+import { stylesIn, stylesOnShelf, type ShelfName } from '@/catalogue/collections';
+import { styleById } from '@/catalogue/styles';
 import type { Category } from '@/catalogue/types';
 import { browse } from '@/components/catalogue/links';
 import { Shelf } from '@/components/catalogue/shelf';
@@ -9,21 +8,22 @@ import { TagControl } from '@/components/catalogue/tag-control';
 import { CollectionTheme } from '@/components/collections/collection-theme';
 import { SurpriseButton } from '@/components/collections/surprise-button';
 import { useMessages } from '@/hooks/use-messages';
-import { useTaggedStyles } from '@/hooks/use-tagged-styles';
 import { CATALOGUE } from '@/i18n/catalogue';
 import { HOME } from '@/i18n/home';
 import { usePreferences } from '@/stores/preferences';
 import { CategorySection, HomeSection } from './home-section';
 
-const ON_A_SHELF = 8;
+function TaggedShelf({ name }: { name: ShelfName }): ReactElement {
+  const tag = usePreferences((preferences) => preferences.tag);
+  return <Shelf key={tag} styles={stylesOnShelf(name, tag)} />;
+}
 
 export function OpeningShelf(): ReactElement {
   const t = useMessages(HOME);
-  const styles = useTaggedStyles(STYLES);
   return (
     <HomeSection title={t.start} onSeeAll={() => browse()}>
       <TagControl className="mx-4 -mt-2" />
-      <Shelf styles={styles.slice(0, ON_A_SHELF)} />
+      <TaggedShelf name="opening" />
     </HomeSection>
   );
 }
@@ -44,14 +44,12 @@ export function CategoryShelf({
   category,
   children,
 }: {
-  category: Category;
+  category: Category & ShelfName;
   children?: ReactNode;
 }): ReactElement {
-  const opening = useTaggedStyles(STYLES).slice(0, ON_A_SHELF);
-  const unseenFirst = leading(useTaggedStyles(stylesIn(category)), (style) => !opening.includes(style));
   return (
     <CategorySection category={category}>
-      <Shelf styles={unseenFirst.slice(0, ON_A_SHELF)} />
+      <TaggedShelf name={category} />
       {children}
     </CategorySection>
   );

@@ -47,7 +47,8 @@ export function DecadeSignposts(): ReactElement {
 
 function AgeSignpost({ group }: { group: AgeGroup }): ReactElement {
   const terms = useMessages(STYLE_TERMS);
-  const [pictured] = useTaggedStyles(stylesForAge(group));
+  // The first is usually on the shelf just above.
+  const [, pictured] = useTaggedStyles(stylesForAge(group));
   return (
     <Touchable onPress={() => openAgeGroup(group)} className="flex-1">
       <Poster collection={group} className="grow rounded-t-bar">
@@ -79,7 +80,7 @@ export function IndividualSignpost(): ReactElement {
   return (
     <Touchable onPress={() => openCategory('individual')} className="m-4">
       <Poster collection="individual" className="gap-4 rounded-sheet p-5">
-        <PictureFan styles={styles.slice(-3).reverse()} className="w-full max-w-96 self-center" />
+        <PictureFan styles={styles.slice(1)} className="w-full max-w-96 self-center" />
         <View className="flex-row items-end gap-3">
           <View className="flex-1 gap-1">
             <Text weight="semibold" tone="on-scrim">

@@ -97,8 +97,9 @@ export function writeCropped(section: Section & Cropped, scalp: Scalp, writer: S
   const lockRoots = scalp.roots('all', locks.size, 0.55);
   const lockAt = nearestOf(lockRoots);
   const random = randomStream(3);
+  const coarseness = 1 / Math.sqrt(writer.density);
 
-  for (const root of scalp.roots(section, ROOT_SPACING, 0.6)) {
+  for (const root of scalp.roots(section, ROOT_SPACING * coarseness, 0.6)) {
     const inset = scalp.inset(root);
     const grown = fadeAt(fade, root);
     const density = ramp(-0.3, 0.8, inset);
@@ -142,7 +143,7 @@ export function writeCropped(section: Section & Cropped, scalp: Scalp, writer: S
       0.4 * grain +
       1.4 * highlights * clumping * signedHash(lock, 4);
     writer.endStrand(
-      mix(0.016, mix(0.036, 0.022, clumping), grown * density),
+      coarseness * mix(0.016, mix(0.036, 0.022, clumping), grown * density),
       tone - 0.8 * clumping,
       tone + 0.5 * clumping,
     );

@@ -1,5 +1,5 @@
--- Balances. Tables and helpers live in a schema that the API does not serve and that no API role
--- may use. The Edge Functions reach them through the functions in `public` alone.
+-- Balances. Tables and helpers live in a schema that the API does not serve, and no API role has
+-- a grant on any of them. The Edge Functions reach them through the functions in `public` alone.
 create schema private;
 
 -- Plus use is counted here, so restoring a subscription on another id does not renew its 30.

@@ -88,20 +88,21 @@ end $$;
 create function public.recover_credits(p_anon_id uuid, p_code_hash text) returns jsonb
 language plpgsql security definer set search_path = '' as $$
 declare
+  holders constant uuid[] := array(select anon_id from private.recovery_codes where code_hash = p_code_hash);
   holder uuid;
   account private.accounts;
   moved integer := 0;
 begin
-  if not exists (select from private.recovery_codes where code_hash = p_code_hash) then
+  if cardinality(holders) = 0 then
     return jsonb_build_object('refusal', 'invalidRecoveryCode');
   end if;
 
-  -- In order of id, so that two recoveries never wait for each other's accounts.
-  for holder in
-    select anon_id from private.recovery_codes where code_hash = p_code_hash union select p_anon_id order by 1
-  loop
+  -- Every account is locked first, and in order, so that two calls never wait for each other.
+  perform from private.accounts where anon_id = any (holders || p_anon_id) order by anon_id for update;
+  perform private.open_account(p_anon_id);
+
+  foreach holder in array array_remove(holders, p_anon_id) loop
     account := private.open_account(holder);
-    continue when holder = p_anon_id;
     moved := moved + account.pack_credits;
     perform private.move_pack_credits(holder, 'recoveredOut', -account.pack_credits);
   end loop;

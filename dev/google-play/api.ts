@@ -66,11 +66,11 @@ export async function createGooglePlayApi(url: string): Promise<GooglePlayApi> {
     const claims = read('integrity', (await req.json()).integrityToken, packageName);
     if (method !== 'decodeIntegrityToken' || !claims) return unknownToken();
 
-    const { requestHash, issuedAt, appVerdict, deviceVerdicts } = claims;
+    const { requestHash, issuedAt, appVerdict, deviceVerdicts, installedPackage = packageName } = claims;
     return Response.json({
       tokenPayloadExternal: {
         requestDetails: { requestPackageName: packageName, requestHash, timestampMillis: String(issuedAt) },
-        appIntegrity: { appRecognitionVerdict: appVerdict, packageName },
+        appIntegrity: { appRecognitionVerdict: appVerdict, packageName: installedPackage },
         deviceIntegrity: deviceVerdicts.length > 0 ? { deviceRecognitionVerdict: deviceVerdicts } : {},
         accountDetails: { appLicensingVerdict: 'LICENSED' },
       },

@@ -14,6 +14,8 @@ export interface IntegrityClaims extends Issued {
   issuedAt: number;
   appVerdict: 'PLAY_RECOGNIZED' | 'UNRECOGNIZED_VERSION' | 'UNEVALUATED';
   deviceVerdicts: string[];
+  /** The app that Play found, where the request gave another's name. */
+  installedPackage?: string;
 }
 
 export interface PackClaims extends Issued {

@@ -1,8 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { BALANCE } from '@/i18n/balance';
-import { loadBackend } from '@/services/backend';
-import { carryCreditsOver } from '@/services/billing/recovery-code';
 import { billing } from '@/services/billing/adapter';
 import { onReconnect } from '@/services/network';
 import { showToast } from '@/services/toast';
@@ -10,18 +8,16 @@ import { renewPlus } from '@/stores/plus';
 import { useProfile } from '@/stores/profile';
 import { usePurchase } from '@/stores/purchase';
 import { useQuota } from '@/stores/quota';
-import { useMessages } from './use-messages';
+import { tendRecoveryCode } from '@/stores/recovery';
 import { afterPaint } from './after-paint';
+import { useMessages } from './use-messages';
 
-async function recoverOwnPack(): Promise<void> {
-  const quota = await carryCreditsOver(await loadBackend());
-  if (quota) useQuota.getState().accept(quota);
-}
+const UNCONFIRMED_RETRY_MS = 20_000;
 
 async function refreshCredits(): Promise<void> {
   await useQuota.getState().refresh();
   // Nobody is waiting for these, and one that fails is tried again the next time.
-  for (const chore of [recoverOwnPack, renewPlus]) await chore().catch(() => undefined);
+  for (const chore of [tendRecoveryCode, renewPlus]) await chore().catch(() => undefined);
 }
 
 /**
@@ -32,6 +28,7 @@ export function useCreditsUpkeep(): void {
   const t = useMessages(BALANCE);
   const restored = useQuota((state) => state.restored);
   const consented = useProfile((state) => state.consentAt !== null);
+  const unconfirmed = usePurchase((state) => state.step === 'unconfirmed');
 
   const catchUp = useEffectEvent(async () => {
     if (consented) await refreshCredits();
@@ -45,4 +42,10 @@ export function useCreditsUpkeep(): void {
     const stops = [afterPaint(run), onReconnect(run), billing?.onUpdate(run), () => foreground.remove()];
     return () => stops.forEach((stop) => stop?.());
   }, [restored, consented]);
+
+  useEffect(() => {
+    if (!unconfirmed) return;
+    const timer = setInterval(() => void catchUp(), UNCONFIRMED_RETRY_MS);
+    return () => clearInterval(timer);
+  }, [unconfirmed]);
 }

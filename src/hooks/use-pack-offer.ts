@@ -13,16 +13,17 @@ export interface PackOffer {
 
 export function usePackOffer(): PackOffer {
   const online = useOnline();
-  const withheld = useProfile((state) => state.restored && state.consentAt === null);
+  const restored = useProfile((state) => state.restored);
   const consented = useProfile((state) => state.consentAt !== null);
   const store = BACKEND_SETTINGS && billing;
   const { value: pack, failed, retry } = useRemote(store && online && consented ? store.getPack : null);
 
   function status(): PackOffer['status'] {
+    if (!restored) return 'loading';
     if (!store) return 'unavailable';
     if (!online) return 'offline';
     if (pack) return 'priced';
-    if (withheld) return 'unasked';
+    if (!consented) return 'unasked';
     return failed ? 'noPrice' : 'loading';
   }
 

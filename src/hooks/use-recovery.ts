@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import { loadBackend } from '@/services/backend';
-import { recoveryCode } from '@/services/billing/recovery-code';
-import { noteAnonId, useQuota } from '@/stores/quota';
+import { recoverPack, recoveryCode } from '@/stores/recovery';
 import { failureOf, type FailureKind } from '@/types/failure';
 import { useRemote, type Remote } from './use-remote';
 
@@ -17,12 +15,8 @@ const PROBLEMS: Partial<Record<FailureKind, RecoveryProblem>> = {
   offline: 'offline',
 };
 
-async function loadRecoveryCode(): Promise<string> {
-  return recoveryCode(await loadBackend());
-}
-
 export function useRecoveryCode(): Remote<string> {
-  return useRemote(loadRecoveryCode);
+  return useRemote(recoveryCode);
 }
 
 interface Recovery {
@@ -42,9 +36,7 @@ export function useRecovery(onMoved: (credits: number) => void): Recovery {
     setBusy(true);
     setProblem(null);
     try {
-      const { moved, quota } = await (await loadBackend()).purchases.recover(code);
-      useQuota.getState().accept(quota);
-      await noteAnonId();
+      const moved = await recoverPack(code);
       if (moved > 0) onMoved(moved);
       else setProblem('nothingToMove');
     } catch (error) {

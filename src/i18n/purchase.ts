@@ -8,7 +8,7 @@ export const PURCHASE = defineMessages(
     pack: {
       unavailable: {
         title: 'Not available in this build',
-        message: 'Packs can’t be bought in this version of Forelock.',
+        message: 'This version doesn’t sell packs.',
       },
       offline: {
         title: COMMON.en.offline,
@@ -17,12 +17,12 @@ export const PURCHASE = defineMessages(
       noPrice: { title: 'The price didn’t load', message: 'The app store isn’t answering just now.' },
       pending: {
         title: 'Payment pending',
-        message: 'Your pack will be added as soon as the payment is approved. You can leave this page.',
+        message: 'You needn’t wait here. Your pack will be added once it’s approved.',
       },
       cancelled: { title: 'Purchase cancelled', message: 'You haven’t been charged.' },
       failed: {
         title: 'The payment didn’t go through',
-        message: 'Check your payment method, then try again.',
+        message: 'Try again, or pay another way.',
       },
       unreachable: {
         title: 'We can’t reach our server',
@@ -50,7 +50,7 @@ export const PURCHASE = defineMessages(
       row: 'Keeps your pack if you change phones',
       why: 'Forelock has no accounts, so this recovery code is what brings your pack back on a new phone or after a reinstall.',
       keep: 'Keep it somewhere safe',
-      secret: 'Anyone who has it can move your pack, so keep it to yourself.',
+      secret: 'Don’t share it: anyone with it can move your pack.',
       copy: 'Copy code',
       copied: 'Copied',
       failed:
@@ -67,7 +67,7 @@ export const PURCHASE = defineMessages(
         count === 1 ? '1 pack credit recovered' : `${count} pack credits recovered`,
       problems: {
         empty: 'Enter your recovery code.',
-        invalid: `That code isn’t recognised. Check all ${RECOVERY_CODE_LENGTH} letters and digits.`,
+        invalid: `That code isn’t recognised. Check that you have all ${RECOVERY_CODE_LENGTH} letters and digits right.`,
         nothingToMove: 'That code has nothing to move. Its credits are used up or already here.',
         tooOften: 'Too many attempts. Wait a while, then try again.',
         unavailable: 'Recovery is not available in this build.',

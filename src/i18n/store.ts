@@ -1,4 +1,4 @@
-import { FREE_PER_MONTH, PACK_CREDITS, PLUS_PER_MONTH } from '@contract/limits';
+import { FREE_PER_MONTH, PACK_CREDITS } from '@contract/limits';
 import { defineMessages } from './define';
 
 const DAY: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'long' };
@@ -28,7 +28,7 @@ export const STORE = defineMessages(
       returnsMonthly: `You get ${FREE_PER_MONTH} free try-ons every month`,
       stale: 'We couldn’t check your balance just now. This is the last one we know.',
     },
-    paused: { title: 'Generation paused', message: 'Try-ons will be back soon. Your credits are safe.' },
+    paused: { title: 'Generation paused', message: 'Your credits are safe until it’s back.' },
     waiting: {
       title: 'You’re out of try-ons',
       message: (style: string): string => `Add a pack and we’ll take you straight back to ${style}.`,
@@ -47,12 +47,10 @@ export const STORE = defineMessages(
     },
     plus: {
       name: 'Forelock Plus',
-      activeUntil: (at: string): string =>
-        `Active until ${en(at, FULL_DATE)}, with ${PLUS_PER_MONTH} try-ons a month`,
+      activeUntil: (at: string): string => `Active until ${en(at, FULL_DATE)}`,
       endedOn: (at: string): string => `Ended on ${en(at, FULL_DATE)}`,
-      closed: 'Not subscribed. Plus is closed to new members.',
-      restore: 'Restore',
-      restoreLabel: 'Restore Plus',
+      closed: 'Not active, and no longer on sale',
+      restore: 'Restore Plus',
     },
     purchases: 'Your purchases',
     activity: {
@@ -104,11 +102,10 @@ export const STORE = defineMessages(
     },
     plus: {
       name: 'Forelock Plus',
-      activeUntil: (at) => `毎月${PLUS_PER_MONTH}回・${ja(at, FULL_DATE)}まで有効`,
+      activeUntil: (at) => `${ja(at, FULL_DATE)}まで有効`,
       endedOn: (at) => `${ja(at, FULL_DATE)}に終了しました`,
       closed: '未加入です。新規受付は終了しました。',
-      restore: '復元',
-      restoreLabel: 'Plusを復元',
+      restore: 'Plusを復元',
     },
     purchases: '購入の管理',
     activity: {

@@ -24,6 +24,8 @@ export type PurchaseStep =
 interface PurchaseState {
   step: PurchaseStep;
   buy: () => Promise<void>;
+  /** Asks again about a purchase that is `unconfirmed`. */
+  confirm: () => Promise<void>;
   /** Delivers whatever was paid for and not finished. True if that added credits. */
   replay: () => Promise<boolean>;
   /** Clears an outcome that the user has seen. One that is still open stays. */
@@ -34,66 +36,72 @@ const BUSY: PurchaseStep[] = ['paying', 'confirming'];
 // Not `pending`: a store says nothing when such a payment is declined, and the user must be able to buy again.
 const OPEN: PurchaseStep[] = [...BUSY, 'unconfirmed'];
 
+/** Sent without an answer. Play stops listing a pack once the server has consumed it, so it is held here too. */
+const unanswered = new Map<string, Purchase>();
+
 /** Verifies, and only then finishes: until it is finished, the store keeps the receipt for another try. */
 async function deliver(store: Billing, purchase: Purchase): Promise<PurchaseStep> {
+  unanswered.delete(purchase.receipt);
   try {
     const { outcome, quota } = await (await loadBackend()).purchases.verify(purchase);
     useQuota.getState().accept(quota);
     if (outcome === 'pending') return 'pending';
   } catch (error) {
-    return failureOf(error).kind === 'receiptRefused' ? 'refused' : 'unconfirmed';
+    if (failureOf(error).kind === 'receiptRefused') return 'refused';
+    unanswered.set(purchase.receipt, purchase);
+    return 'unconfirmed';
   }
   // The credits are there either way, and the next replay finishes it.
   await store.finish(purchase).catch(() => undefined);
   return 'added';
 }
 
+/** Gives the outcome that matters most to the user, if there was anything to deliver. */
 async function deliverUnfinished(store: Billing): Promise<PurchaseStep | undefined> {
+  const listed = (await store.unfinished()).filter(({ receipt }) => !unanswered.has(receipt));
   const steps: PurchaseStep[] = [];
-  for (const purchase of await store.unfinished()) steps.push(await deliver(store, purchase));
+  for (const purchase of [...unanswered.values(), ...listed]) steps.push(await deliver(store, purchase));
   return (['added', 'unconfirmed', 'pending', 'refused'] as const).find((step) => steps.includes(step));
+}
+
+async function sell(store: Billing): Promise<PurchaseStep> {
+  // Nobody pays again for a pack that has not arrived yet.
+  const earlier = await deliverUnfinished(store);
+  if (earlier && earlier !== 'refused') return earlier;
+
+  try {
+    // Nor does anybody pay while the server that delivers is out of reach.
+    useQuota.getState().accept(await (await loadBackend()).purchases.quota());
+    await noteAnonId();
+  } catch {
+    return 'unreachable';
+  }
+
+  const result = await store.buy();
+  if (result.status !== 'paid') return result.status;
+  usePurchase.setState({ step: 'confirming' });
+  return deliver(store, result.purchase);
 }
 
 export const usePurchase = create<PurchaseState>()((set, get) => {
   // A replay and a purchase would send the same receipt, so they take turns.
-  let turn: Promise<unknown> = Promise.resolve();
-  function inTurn<T>(work: () => Promise<T>, otherwise: T): Promise<T> {
-    const result = turn.then(work).catch(() => otherwise);
-    turn = result;
-    return result;
+  let turn: Promise<PurchaseStep | undefined> = Promise.resolve(undefined);
+  function inTurn(work: typeof deliverUnfinished, ifStoreFails?: PurchaseStep): typeof turn {
+    return (turn = turn.then(() => (billing ? work(billing) : undefined)).catch(() => ifStoreFails));
   }
 
-  async function sell(store: Billing): Promise<PurchaseStep> {
-    try {
-      // Nobody pays while the server that delivers is out of reach.
-      useQuota.getState().accept(await (await loadBackend()).purchases.quota());
-      await noteAnonId();
-    } catch {
-      return 'unreachable';
-    }
-
-    // Nor does anybody pay twice for a pack that has not arrived yet.
-    const earlier = await deliverUnfinished(store);
-    if (earlier && earlier !== 'refused') return earlier;
-
-    const result = await store.buy();
-    if (result.status !== 'paid') return result.status;
-    set({ step: 'confirming' });
-    return deliver(store, result.purchase);
+  async function attend(meanwhile: PurchaseStep, ...work: Parameters<typeof inTurn>): Promise<void> {
+    if (BUSY.includes(get().step)) return;
+    set({ step: meanwhile });
+    set({ step: (await inTurn(...work)) ?? 'idle' });
   }
 
   return {
     step: 'idle',
-    buy: async () => {
-      const store = billing;
-      if (!store || BUSY.includes(get().step)) return;
-      set({ step: 'paying' });
-      set({ step: await inTurn(() => sell(store), 'failed') });
-    },
+    buy: () => attend('paying', sell, 'failed'),
+    confirm: () => attend('confirming', deliverUnfinished, 'unconfirmed'),
     replay: async () => {
-      const store = billing;
-      if (!store) return false;
-      const step = await inTurn(() => deliverUnfinished(store), undefined);
+      const step = await inTurn(deliverUnfinished);
       if (step && !BUSY.includes(get().step)) set({ step });
       return step === 'added';
     },

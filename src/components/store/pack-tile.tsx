@@ -26,12 +26,12 @@ function Assurance({ children }: { children: string }): ReactElement {
 function BuyButton({ offer }: { offer: PackOffer }): ReactElement | null {
   const t = useMessages(STORE).pack;
   const { retry } = useMessages(COMMON);
-  const { step, buy } = usePurchase();
+  const { step, buy, confirm } = usePurchase();
   useAnnouncement(step === 'confirming' ? t.confirming : undefined);
 
   if (step === 'paying' || step === 'confirming') return <Button busy label={t[step]} />;
   if (offer.status === 'unavailable' || offer.status === 'offline') return null;
-  if (step === 'unconfirmed') return <Button variant="outline" label={retry} onPress={buy} />;
+  if (step === 'unconfirmed') return <Button variant="outline" label={retry} onPress={confirm} />;
   if (offer.status === 'noPrice') return <Button variant="outline" label={retry} onPress={offer.retry} />;
   if (offer.status === 'loading') return <Button busy label={t.loadingPrice} />;
   return (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { Quota } from '@contract/quota';
 import { Button } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
@@ -32,26 +33,19 @@ export function PlusRow({ quota }: { quota: Quota | null }): ReactElement {
   }
 
   return (
-    <>
+    <View className="rounded-row bg-fill">
       <ListRow
         icon={quota?.plusActive ? 'crown' : 'crown-outline'}
         tint="fun"
         label={t.name}
         detail={status()}
-        trailing={
-          <Button
-            compact
-            variant="outline"
-            label={t.restore}
-            aria-label={t.restoreLabel}
-            busy={busy}
-            onPress={restore}
-          />
-        }
       />
-      {outcome && (
-        <Notice urgent {...LOOKS[outcome]} message={outcomes[outcome]} className="rounded-row p-3" />
-      )}
-    </>
+      <View className="gap-3 px-3 pb-3">
+        {outcome && (
+          <Notice urgent {...LOOKS[outcome]} message={outcomes[outcome]} className="rounded-row p-3" />
+        )}
+        <Button compact variant="outline" label={t.restore} busy={busy} onPress={restore} />
+      </View>
+    </View>
   );
 }

@@ -45,7 +45,7 @@ export const COILS: Record<string, Recipe> = {
         zone: 'rest',
         worn: 'picked',
         height: 0.6,
-        flatTop: 7.5,
+        flatTop: 6,
         fade: { skin: -3.5, full: 3 },
         coilDiameter: 0.3,
       },

@@ -134,9 +134,10 @@ export const SCULPTED: Record<string, Recipe> = {
   },
   'soft-serve': {
     colour: '#e3cfa9',
+    accent: { colour: '#e295a6' },
     shine: 0.65,
     highlights: 0.4,
     sections: [{ zone: 'rest', worn: 'gathered', volume: 1, frizz: 0.06 }],
-    ties: [{ shape: 'swirl', at: { around: 180, up: 80 }, width: 18.5, height: 15 }],
+    ties: [{ shape: 'swirl', at: { around: 180, up: 80 }, dyed: true, width: 19.5, height: 15 }],
   },
 };

@@ -115,7 +115,7 @@ export class CoilWriter {
         heading,
         Math.min(0.4 + roughness, 0.85),
       );
-      this.core(along(surface, heading, -2.4), along(surface, heading, -TUFT_DEPTH), 0.09);
+      this.core(along(surface, heading, -2.4), along(surface, heading, -TUFT_DEPTH), 0.13);
     }
   }
 

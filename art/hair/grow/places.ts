@@ -5,26 +5,25 @@ import type { Fade, HeadMap, Level, Place, Spot, Zone } from '../recipe';
 
 export const WHORL: Vec3 = [0, 8, -4.8];
 
-const overForehead = (x: number, y: number, z: number): boolean => y > 2 && z > 3.6 + x * 0.55;
-
-/** `x` is the distance from the centre line. */
-const ZONES: Record<Zone, (x: number, y: number, z: number) => boolean> = {
-  fringe: (x, y, z) => y > 2 && x < (z - WHORL[2]) * mix(0.545, 0.44, ramp(3, 9, y)),
-  wispyFringe: overForehead,
-  curtains: overForehead,
-  tendrils: (x, y, z) => length3(x - 5.9, y - 2.7, z - 5.4) < 0.75,
-  sidelocks: (x, _y, z) => z > 0.8 - 0.5 * Math.max(6.5 - x, 0),
-  front: (_x, _y, z) => z > -0.8,
-  top: (_x, y, z) => y > 3.9 + 0.05 * z,
-  cap: (_x, y) => y > 0.2,
-  crest: (x) => x < 2.1,
-  back: (_x, y, z) => y < 3.6 && z < -3.2,
-  nape: (_x, y, z) => y < -3.5 && z < 0,
+/** `aside` is the distance from the centre line. */
+const ZONES: Record<Zone, (point: { x: number; y: number; z: number; aside: number }) => boolean> = {
+  fringe: ({ aside, y, z }) => y > 2 && aside < (z - WHORL[2]) * mix(0.545, 0.44, ramp(3, 9, y)),
+  wispyFringe: ({ aside, y, z }) => y > 2 && z > 3.6 + aside * 0.55,
+  curtains: ({ aside, y, z }) => y > 2 && z > 2.2 + aside * 0.65,
+  forelock: ({ x, y, z }) => y > 2 && x < 1.7 && z > 2.8 - x * 0.7,
+  tendrils: ({ aside, y, z }) => length3(aside - 5.9, y - 2.7, z - 5.4) < 0.75,
+  sidelocks: ({ aside, z }) => z > 0.8 - 0.5 * Math.max(6.5 - aside, 0),
+  front: ({ z }) => z > -0.8,
+  top: ({ y, z }) => y > 3.9 + 0.05 * z,
+  cap: ({ y }) => y > 0.2,
+  crest: ({ aside }) => aside < 2.1,
+  back: ({ y, z }) => y < 3.6 && z < -3.2,
+  nape: ({ y, z }) => y < -3.5 && z < 0,
   rest: () => true,
 };
 
 export const inZone = (zone: Zone, point: Vec3): boolean =>
-  ZONES[zone](Math.abs(point[0]), point[1], point[2]);
+  ZONES[zone]({ x: point[0], y: point[1], z: point[2], aside: Math.abs(point[0]) });
 
 const LEVELS: Record<Exclude<Level, number>, number> = {
   forehead: 2.2,
@@ -53,14 +52,13 @@ const PLACES: Record<Place, Vec3> = {
   back: [0, -0.05, -1],
   nape: [0, -0.76, -0.65],
 };
-/** The higher this is, the less each place's value reaches into its neighbours. */
-const PLACE_FOCUS = 5;
 
-export function readMap(map: HeadMap): (point: Vec3) => number {
+/** The higher the `sharpness`, the less each place's value reaches into its neighbours. */
+export function readMap(map: HeadMap, sharpness = 5): (point: Vec3) => number {
   if (typeof map === 'number') return () => map;
   const given = Object.entries(map).map(([place, value]) => ({ toward: PLACES[place as Place], value }));
   return (point) => {
-    const focus = PLACE_FOCUS / (magnitude(point) || 1);
+    const focus = sharpness / (magnitude(point) || 1);
     let sum = 0;
     let weights = 0;
     for (const { toward, value } of given) {

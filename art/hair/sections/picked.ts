@@ -1,9 +1,9 @@
 /** Coils that stand out from the scalp: afros, tapers and flat-topped columns. */
-import { LANDMARKS, smoothUnion } from '../../scene/head';
-import { type Vec3, along, blend, distance, length2, mix, ramp, signedHash, unit } from '../../scene/maths';
+import { type Vec3, along, blend, distance, mix, ramp, signedHash, unit } from '../../scene/maths';
 import { bodyNormal } from '../body';
 import type { StrandWriter } from '../groom';
 import { type CoilMass, CoilWriter, TUFT_DEPTH, lumpsAt } from '../grow/coils';
+import { flatTopOutline } from '../grow/flat-top';
 import { nearestOf } from '../grow/nearest';
 import { fadeAt, readMap } from '../grow/places';
 import type { Scalp } from '../grow/scalp';
@@ -67,18 +67,13 @@ function writeTufts(section: Section & Picked, scalp: Scalp, coils: CoilWriter):
   }
 }
 
-/** Walls that rise from the widest part of the head, leaning out a little, to a level top. */
 function column(rise: number, scalp: Scalp): CoilMass {
-  const top = LANDMARKS.vertex[1] + rise;
   return {
-    centre: [0, top / 2 + 1, -0.7],
-    distanceTo([x, y, z]) {
-      const wall = length2(x, (z + 0.7) * 0.83) - 7.35 - 0.075 * (y - 3);
-      return -smoothUnion(-wall, top - y, 0.8);
-    },
-    area: 620 + 55 * rise,
+    centre: [0, 6 + rise / 2, -0.5],
+    distanceTo: flatTopOutline(rise, 0.06),
+    area: 700 + 55 * rise,
     roughness: 0.1,
-    bareAt: (point) => scalp.inset(point) < 0.3,
+    bareAt: (point) => point[1] < 2.4 || scalp.inset(point) < 0.5,
   };
 }
 

@@ -1,54 +1,74 @@
-/** A set: locks wound into rings and pinned in layers. */
-import { TAU, along, jiggle, mix, ramp, randomStream, signedHash, unit } from '../../scene/maths';
+/** A set: locks rolled into barrel curls and pinned in layers. */
+import {
+  type Random,
+  TAU,
+  type Vec3,
+  along,
+  flatten,
+  jiggle,
+  mix,
+  ramp,
+  randomStream,
+  unit,
+} from '../../scene/maths';
 import { bodyNormal, keepClear } from '../body';
 import { helix } from '../grow/path';
 import { readMap } from '../grow/places';
-import { rope } from '../grow/rope';
 import type { Scalp } from '../grow/scalp';
 import type { Wisp } from '../grow/wisp';
 import type { Pinned, Section } from '../recipe';
 
-const TURNS = 1.7;
+const WISPS_PER_CURL = 10;
+const TURNS = 1.35;
+
+/** A ribbon of wisps side by side, rolled around `axis` and brushed out a little. */
+function barrelCurl(centre: Vec3, axis: Vec3, diameter: number, random: Random): Wisp[] {
+  const phase = random() * TAU;
+  const tone = 1.2 * (random() - 0.5);
+  return Array.from({ length: WISPS_PER_CURL }, (_, wisp) => {
+    const across = (wisp + 0.5) / WISPS_PER_CURL - 0.5;
+    const radius = diameter * (0.5 - 0.5 * across * across) * mix(0.88, 1.08, random());
+    const ring = helix(
+      along(centre, axis, across * diameter * 0.6),
+      unit(along(axis, jiggle(random), 0.12)),
+      {
+        radius: (t) => radius * mix(1, 0.6, t * t),
+        height: diameter * 0.3,
+        phase: phase + random(),
+        sweep: TAU * TURNS,
+        segments: 22,
+      },
+    );
+    const path = ring.map((point) => keepClear(point, 0.3));
+    return {
+      path,
+      tone: tone + random() - 0.5,
+      spread: 0.2,
+      tipSpread: 0.14,
+      feather: 1.5,
+      frizz: 0.22,
+      rooted: false,
+    };
+  });
+}
 
 export function growPinned(section: Section & Pinned, scalp: Scalp): Wisp[] {
   const { diameter } = section;
   const volumeAt = readMap(section.volume);
   const random = randomStream(9);
-  const layerDepth = diameter * 0.5;
   const wisps: Wisp[] = [];
-
-  for (const root of scalp.roots(section, diameter * 0.56, 0.25)) {
-    const onSideburn = root[2] > 0 && root[1] < -2.5;
-    if (onSideburn) continue;
+  for (const root of scalp.roots(section, diameter * 0.55, 0.25)) {
     const normal = bodyNormal(root);
-    const top = volumeAt(root) * mix(0.6, 1, ramp(0, 2, scalp.inset(root))) * mix(0.85, 1.1, random());
-    for (let height = top; height > 0.3; height -= layerDepth) {
-      const seed = wisps.length;
-      const size = diameter * mix(0.85, 1.15, random());
-      const axis = unit(along(normal, jiggle(random), 0.75));
-      const ring = helix(along(root, normal, height - size * 0.3), axis, {
-        radius: (t) => size * mix(0.38, 0.22, t * t),
-        height: size * 0.3,
-        phase: random() * TAU,
-        sweep: TAU * TURNS * Math.sign(root[0]),
-        segments: 24,
-      }).map((point) => keepClear(point, 0.3));
-      // Rings under the top one are only glimpsed.
-      const locks = height === top ? 9 : 4;
-      const curl = rope(ring, {
-        radius: (t) => size * 0.18 * mix(1, 0.55, t ** 3),
-        seed,
-        locks,
-        wispsPerLock: 1,
-        looseness: 0.2,
-        frizz: 0.08,
-      });
+    const top = volumeAt(root) * mix(0.7, 1, ramp(0, 2, scalp.inset(root))) * mix(0.88, 1.08, random());
+    for (let height = top; height > diameter * 0.35; height -= diameter * 0.65) {
+      const axis = unit(along(unit(flatten(jiggle(random), normal)), normal, mix(0.15, 1.1, random())));
       wisps.push(
-        ...curl.map((wisp) => ({
-          ...wisp,
-          tone: 0.5 * wisp.tone + 0.6 * signedHash(seed, 1),
-          coarseness: 1.3,
-        })),
+        ...barrelCurl(
+          along(root, normal, height - diameter / 2),
+          axis,
+          diameter * mix(0.8, 1.15, random()),
+          random,
+        ),
       );
     }
   }

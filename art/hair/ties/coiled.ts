@@ -1,7 +1,7 @@
 /** Tied shapes that are wound from a rope of hair. */
-import { TAU, type Vec3, along, lookUp, mix, ramp, trace } from '../../scene/maths';
+import { GOLDEN_ANGLE, TAU, type Vec3, along, lookUp, mix, ramp, trace } from '../../scene/maths';
 import { helix, rounded, withStep } from '../grow/path';
-import { rope } from '../grow/rope';
+import { rope, ropeLocks } from '../grow/rope';
 import type { Wisp } from '../grow/wisp';
 import type { Size } from '../recipe';
 import { type Mount, placerOf } from './mount';
@@ -59,9 +59,9 @@ export function knot({ width, height }: Size, mount: Mount): Wisp[] {
   const loop = [
     place(0, 0, 0.4),
     place(0.2, 2, 0.5),
-    place(0.7, top * 0.8, reach),
+    place(reach * 0.8, top * 0.75, reach * 0.7),
     place(0, top * 1.1, 0),
-    place(-0.7, top * 0.75, -reach),
+    place(-reach * 0.8, top * 0.7, -reach * 0.7),
     place(0, 1.8, -0.5),
     place(0, 0, -0.4),
   ];
@@ -113,10 +113,10 @@ export function horn({ width, height }: Size, mount: Mount): Wisp[] {
 
 /** One fat rope piped round and round the head and drawn up into a peak. */
 export function swirl({ width, height }: Size, mount: Mount): Wisp[] {
-  const TURNS = 4.1;
+  const TURNS = 3.6;
   const SUNK = 4.4;
   const place = placerOf(mount, 0.3);
-  const thickness = width * 0.135;
+  const thickness = width * 0.13;
   const coil = trace(160, (t) => {
     const angle = TAU * (TURNS * t - 0.5);
     // The rope starts inside the head, so that it seems to grow out of the gathered hair.
@@ -129,13 +129,22 @@ export function swirl({ width, height }: Size, mount: Mount): Wisp[] {
     place(-1.2, height + 0.5, 0),
     place(-2.4, height - 0.2, 0),
   ];
-  return rope(withStep(rounded([...coil.slice(0, -6), ...peak], 2), 0.5), {
+  const locks = ropeLocks(withStep(rounded([...coil.slice(0, -6), ...peak], 2), 0.5), {
     radius: (t) => thickness * mix(1.05, 0.85, t) * mix(1, 0.06, ramp(0.91, 1.01, t)),
     seed: mount.seed,
     locks: 40,
     wispsPerLock: 8,
-    twist: 0.022,
+    twist: 0.03,
     looseness: 0.07,
     frizz: 0.1,
-  }).map((wisp) => ({ ...wisp, tipSpread: 0.12, coarseness: 1.3 }));
+  });
+  // Dye takes one half of the rope, which twists into a ripple.
+  return locks.flatMap((lock, index) =>
+    lock.map((wisp) => ({
+      ...wisp,
+      tipSpread: 0.12,
+      coarseness: 1.3,
+      dyed: Math.sin(index * GOLDEN_ANGLE) > 0.25,
+    })),
+  );
 }

@@ -28,7 +28,7 @@ export function heart({ width, height }: Size, mount: Mount): Wisp[] {
         const level = mix(mix(-0.04, 0.72, Math.sin((t * Math.PI) / 2)), y, outward);
         return place(
           side * x * outward * (width / 2 + relief),
-          level * (height + relief),
+          level * (height + relief) - 0.9,
           forward * (width * 0.25 + relief) * x ** 0.7,
         );
       });
@@ -47,14 +47,14 @@ export function bow({ width, height }: Size, mount: Mount): Wisp[] {
       return trace(24, (t) => {
         // Each loop is a closed pouch: it widens from the middle, and its far end rounds off.
         const out = Math.sin((t * Math.PI) / 2) * (1 - 0.1 * edge ** 4);
-        const closing = Math.sqrt(1 - ramp(0.5, 1.5, t) * 1.99);
+        const closing = Math.sqrt(1 - ramp(0.5, 1.5, t) * 2);
         const crease = 1 - 0.65 * ramp(0.5, 0, Math.abs(edge)) * ramp(0.95, 0.35, out);
         const tall = mix(0.8, height / 2, ramp(-0.1, 0.95, out)) * mix(0.8, 1, closing);
         const deep = mix(0.9, height * 0.3, ramp(0, 0.7, out)) * closing * crease;
         return place(
-          side * out * (width / 2 + relief),
+          side * out * (width / 2 + 0.4 * relief),
           middle + 0.9 * out + edge * (tall + relief),
-          face * (deep + relief),
+          face * (deep + relief * closing - 0.3 * t ** 12),
         );
       });
     }),

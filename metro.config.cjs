@@ -12,6 +12,8 @@ const DEV_ADAPTERS = {
 const config = getDefaultConfig(__dirname);
 
 config.resolver.assetExts.push('wasm');
+// In development Expo bundles .env over the real environment, which would undo the launcher's addresses.
+config.resolver.blockList = [config.resolver.blockList, /[\\/]\.env(\.[\w.]+)?$/].flat();
 config.resolver.resolveRequest = (context, moduleName, platform) => {
   const standIn = (context.dev || process.env.FORELOCK_DEV_ADAPTERS === '1') && DEV_ADAPTERS[moduleName];
   return context.resolveRequest(context, standIn ? path.join(__dirname, standIn) : moduleName, platform);

@@ -65,7 +65,9 @@ export class App {
   }
 
   async result() {
-    await expect(this.button('Make order card')).toBeVisible({ timeout: 70_000 });
+    const outcome = this.button(/^(Make order card|Try again)$/);
+    await outcome.waitFor({ timeout: 70_000 });
+    await expect(outcome).toHaveAccessibleName('Make order card', { timeout: 15_000 });
     await this.page.waitForURL(/\/result\?id=/);
     return new URL(this.page.url()).searchParams.get('id')!;
   }

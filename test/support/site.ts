@@ -14,6 +14,10 @@ export const TEST_SITE = `.cache/site-${TEST_PORT}`;
 
 // One export serves every stack: these are filled in when it is served.
 const BLANKS = { url: 'FORELOCK_TEST_URL', anonKey: 'FORELOCK_TEST_KEY' };
+export const BLANK_SETTINGS = {
+  EXPO_PUBLIC_SUPABASE_URL: BLANKS.url,
+  EXPO_PUBLIC_SUPABASE_ANON_KEY: BLANKS.anonKey,
+};
 
 /** Runs Expo with no setting but those given, whatever the developer's own are. */
 export async function expo(args: string[], settings = {}, cwd = '.') {
@@ -42,8 +46,7 @@ export async function exportTestSite() {
   if (process.env.FORELOCK_KEEP_SITE) return;
   await expo(['export', '--platform', 'web', '--output-dir', TEST_SITE], {
     FORELOCK_DEV_ADAPTERS: '1',
-    EXPO_PUBLIC_SUPABASE_URL: BLANKS.url,
-    EXPO_PUBLIC_SUPABASE_ANON_KEY: BLANKS.anonKey,
+    ...BLANK_SETTINGS,
   });
 }
 

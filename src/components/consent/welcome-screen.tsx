@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { STYLES } from '@/catalogue/styles';
+import { Wordmark } from '@/components/shell/wordmark';
 import { Badge } from '@/components/ui/badge';
 import { Picture } from '@/components/ui/picture';
 import { Screen } from '@/components/ui/screen';
@@ -11,7 +12,7 @@ import { WELCOME_PICTURES } from '@/config/brand-pictures';
 import { useMessages } from '@/hooks/use-messages';
 import { COMMON } from '@/i18n/common';
 import { CONSENT } from '@/i18n/consent';
-import { APP_NAME, SHELL } from '@/i18n/shell';
+import { SHELL } from '@/i18n/shell';
 import { ConsentButtons, ConsentTerms } from './consent-terms';
 
 function Example(): ReactElement {
@@ -24,7 +25,7 @@ function Example(): ReactElement {
       className="flex-row gap-0.5 overflow-hidden rounded-sheet"
     >
       {(['before', 'after'] as const).map((side) => (
-        <View key={side} className="aspect-[2/3] flex-1">
+        <View key={side} className="aspect-[5/8] flex-1">
           <Picture source={WELCOME_PICTURES[side]} className="flex-1" />
           <Badge label={common[side]} tint="on-scrim" className="absolute bottom-3 self-center px-3" />
         </View>
@@ -40,9 +41,7 @@ export function WelcomeScreen(): ReactElement {
   return (
     <Screen backdrop header={null} contentClassName="gap-4 pb-2">
       <View className="flex-row flex-wrap items-center gap-x-3">
-        <Text variant="title" className="grow">
-          {APP_NAME}
-        </Text>
+        <Wordmark />
         {(['privacy', 'terms'] as const).map((page) => (
           <Touchable
             key={page}

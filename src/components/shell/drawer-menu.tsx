@@ -7,8 +7,9 @@ import { BalanceSummary } from '@/components/store/balance-summary';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useMessages } from '@/hooks/use-messages';
-import { APP_NAME, SHELL } from '@/i18n/shell';
+import { SHELL } from '@/i18n/shell';
 import { RecentTries } from './recent-tries';
+import { Wordmark } from './wordmark';
 
 const SLIDE_MS = 400;
 
@@ -36,8 +37,8 @@ export function DrawerMenu({ onClose }: { onClose: () => void }): ReactElement |
   return (
     <ScrollView contentContainerStyle={{ flexGrow: 1, paddingTop: top, paddingBottom: bottom }}>
       <View className="grow gap-4 p-4">
-        <View className="pt-2">
-          <Text variant="heading">{APP_NAME}</Text>
+        <View className="gap-1 pt-2">
+          <Wordmark />
           <Text variant="small" tone="muted">
             {t.tagline}
           </Text>

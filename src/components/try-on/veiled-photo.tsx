@@ -11,6 +11,7 @@ import { Picture } from '@/components/ui/picture';
 import { stylePicture } from '@/config/style-pictures';
 import { useMessages } from '@/hooks/use-messages';
 import { TRY_ON } from '@/i18n/try-on';
+import { jpegUri } from '@/services/photo/jpeg-uri';
 import type { Order } from '@/stores/try-on';
 
 const BREATH_MS = 3200;
@@ -19,7 +20,7 @@ const TURNS_PER_BREATH = 2;
 /** The photo under a slowly breathing veil, and the chosen style in a turning ring. */
 export function VeiledPhoto({ order: { photo, styleId } }: { order: Order }): ReactElement {
   const t = useMessages(TRY_ON);
-  const source = useMemo(() => ({ uri: `data:image/jpeg;base64,${photo.base64}` }), [photo]);
+  const source = useMemo(() => ({ uri: jpegUri(photo) }), [photo]);
   const breath = useSharedValue(0);
   // Reanimated leaves this still for someone who asks for less motion.
   useEffect(

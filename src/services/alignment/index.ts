@@ -2,6 +2,7 @@ import { toByteArray } from 'base64-js';
 import type { GenerateResponse } from '@contract/generate';
 import { fitInside } from '@/services/photo/geometry';
 import { jpegSize } from '@/services/photo/jpeg-segments';
+import { jpegUri } from '@/services/photo/jpeg-uri';
 import type { Jpeg } from '@/types/jpeg';
 import type { Size } from '@/types/size';
 import { decodePicture } from './decode-picture';
@@ -48,7 +49,7 @@ export async function alignAfter(
   if (size && haveSameShape(size, before)) return { ...size, base64: image };
 
   const pictures = await Promise.all([
-    decodePicture(`data:image/jpeg;base64,${before.base64}`),
+    decodePicture(jpegUri(before)),
     decodePicture(`data:${imageType};base64,${image}`),
   ]);
   return undoReshaping(...pictures).finally(() => pictures.forEach((picture) => picture.release()));

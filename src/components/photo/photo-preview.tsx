@@ -50,7 +50,14 @@ export function PhotoPreview({ photo, onAdjust, onForget }: PhotoPreviewProps): 
   useAnnouncement(t[status]);
   return (
     <View className="self-center overflow-hidden rounded-card bg-fill-strong" style={size}>
-      <Picture source={jpegUri(photo.jpeg)} label={t.yourPhoto} cachePolicy="none" className="flex-1" />
+      {/* Keyed, since an image view would keep the previous frame up while it loads the next. */}
+      <Picture
+        key={photo.jpeg.base64}
+        source={jpegUri(photo.jpeg)}
+        label={t.yourPhoto}
+        cachePolicy="none"
+        className="flex-1"
+      />
       <View role="status" className="absolute inset-x-2.5 bottom-2.5">
         <Badge label={t[status]} icon={STATUS_ICONS[status]} tint="on-scrim" className="max-w-full" />
       </View>

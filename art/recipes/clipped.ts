@@ -138,7 +138,7 @@ export const CLIPPED: Record<string, Recipe> = {
         worn: 'cropped',
         sweep: 0.8,
         length: {
-          front: 7.4,
+          front: 6.8,
           corners: 5.2,
           top: 5.6,
           crown: 3,
@@ -148,7 +148,7 @@ export const CLIPPED: Record<string, Recipe> = {
           back: 1.5,
         },
         lift: { front: 70, corners: 85, top: 40, ridge: 22, crown: 26, temples: 28, sides: 25, back: 22 },
-        tipLift: { front: 195, corners: 190, top: 55, ridge: 0, crown: 0, temples: 0, sides: 0, back: 0 },
+        tipLift: { front: 215, corners: 210, top: 55, ridge: 0, crown: 0, temples: 0, sides: 0, back: 0 },
         fade: { skin: -7, full: 5 },
         locks: { size: 1.2, definition: 0.62 },
         tousle: 0.5,

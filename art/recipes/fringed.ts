@@ -142,7 +142,7 @@ export const FRINGED: Record<string, Recipe> = {
     colour: '#231e20',
     shine: 0.7,
     hairline: 'square',
-    parting: 1.9,
+    parting: 2.1,
     sections: [
       {
         zone: 'forelock',

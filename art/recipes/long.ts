@@ -39,8 +39,8 @@ export const LONG: Record<string, Recipe> = {
       {
         zone: 'rest',
         worn: 'loose',
-        volume: { front: 4, top: 2.8, crown: 3.4, sides: 3.8, back: 3.2 },
-        rootLift: 0.95,
+        volume: { front: 3.5, top: 2.2, crown: 3, sides: 3.4, back: 3 },
+        rootLift: 0.85,
         flare: 0.08,
         faceOpening: 12,
         overShoulders: 0.55,

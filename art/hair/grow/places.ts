@@ -8,9 +8,9 @@ export const WHORL: Vec3 = [0, 8, -4.8];
 /** `aside` is the distance from the centre line. */
 const ZONES: Record<Zone, (point: { x: number; y: number; z: number; aside: number }) => boolean> = {
   fringe: ({ aside, y, z }) => y > 2 && aside < (z - WHORL[2]) * mix(0.545, 0.44, ramp(3, 9, y)),
-  wispyFringe: ({ aside, y, z }) => y > 2 && z > 3.6 + aside * 0.55,
+  wispyFringe: ({ aside, y, z }) => y > 2 && z > 3.6 + aside * 0.4,
   curtains: ({ aside, y, z }) => y > 2 && z > 2.2 + aside * 0.65,
-  forelock: ({ x, y, z }) => y > 2 && x < 1.7 && z > 2.8 - x * 0.7,
+  forelock: ({ x, y, z }) => y > 2 && x < 1.8 && z > 2.8 - x * 0.7,
   tendrils: ({ aside, y, z }) => length3(aside - 5.9, y - 2.7, z - 5.4) < 0.75,
   sidelocks: ({ aside, z }) => z > 0.8 - 0.5 * Math.max(6.5 - aside, 0),
   front: ({ z }) => z > -0.8,

@@ -23,6 +23,8 @@ export function createRenderPool(threads: number): RenderPool {
       filename: new URL('./worker-entry.js', import.meta.url).href,
       minThreads: threads,
       maxThreads: threads,
+      // Rendering makes many short-lived arrays, and a roomy nursery collects them less often.
+      resourceLimits: { maxYoungGenerationSizeMb: 192 },
     });
     return started;
   }

@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { RECIPES } from '../../art/recipes';
-import { analysePhoto, restyle } from '../preview-renderer';
-import { decodePhoto, toSharp } from '../preview-renderer/raster/codec';
+import { analysePhoto, decodePhoto, restyle, toSharp } from '../preview-renderer';
 import { previewMark } from './mark';
 import { readPrompt } from './read-prompt';
 import type { RenderJob, RenderOutcome } from './render-pool';

@@ -34,7 +34,7 @@ function earShading({ face }: Survey, ear: Ear, target: View, cover: Plane): Pla
     const crease = 0.2 * ramp(0.3, -0.05, gap);
     return Math.max(
       0.25,
-      0.9 + helix - groove - fossa + antihelix - concha - crease + 0.05 * bump(down, 0.84, 0.08),
+      0.85 + helix - groove - fossa + antihelix - concha - crease + 0.05 * bump(down, 0.84, 0.08),
     );
   });
 }

@@ -13,7 +13,8 @@ interface Course {
 }
 
 function gapBetween(a: Course, b: Course, size: number): number {
-  if (Math.abs(a.root[2] - b.root[2]) > size * 2) return Infinity;
+  const parted = (a.further[0] - a.root[0]) * (b.further[0] - b.root[0]) < -2;
+  if (parted || Math.abs(a.root[2] - b.root[2]) > size * 2) return Infinity;
   return distance(a.root, b.root) + 0.5 * distance(a.further, b.further) + 0.25 * Math.abs(a.tipZ - b.tipZ);
 }
 

@@ -7,7 +7,7 @@ import { onBackdrop, type Backdrop } from '../studio/backdrop';
 import { layOver } from '../studio/layers';
 import { portraitPose } from '../studio/posture';
 import { drawSubject } from '../studio/subject';
-import { encodeWithin } from './encode';
+import { encodeNear } from './encode';
 import { projectFile, save } from './files';
 
 interface Cover extends Backdrop {
@@ -60,6 +60,6 @@ export async function writeCover(category: Category): Promise<void> {
     .sort((a, b) => a.mark.pixelsPerCm - b.mark.pixelsPerCm)
     .map(({ styleId, mark }) => drawOnMark(styleId, mark))
     .reduce(layOver);
-  const [file] = await encodeWithin(COVER_BYTES, [await onBackdrop(group, cover)]);
+  const [file] = await encodeNear(COVER_BYTES, [await onBackdrop(group, cover)]);
   await save(projectFile(`assets/covers/${category}.webp`), file);
 }

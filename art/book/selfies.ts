@@ -8,7 +8,7 @@ import type { Camera } from '../scene/camera';
 import { onBackdrop } from '../studio/backdrop';
 import { portraitPose } from '../studio/posture';
 import { drawSubject } from '../studio/subject';
-import { encodeWithin } from './encode';
+import { encodeNear } from './encode';
 import { projectFile, save } from './files';
 
 const WELCOME_BYTES = 64_000;
@@ -47,7 +47,7 @@ export async function writeWelcomePair(): Promise<void> {
       motif: 'halo',
     }),
   );
-  const [before, after] = await encodeWithin(WELCOME_BYTES, await Promise.all(pictures));
+  const [before, after] = await encodeNear(WELCOME_BYTES, await Promise.all(pictures));
   await save(projectFile('assets/welcome/before.webp'), before);
   await save(projectFile('assets/welcome/after.webp'), after);
 }

@@ -7,12 +7,12 @@ import { onBackdrop } from '../studio/backdrop';
 import { frameShots, type Shot } from '../studio/framing';
 import { portraitPose } from '../studio/posture';
 import { drawSubject } from '../studio/subject';
-import { encodeWithin } from './encode';
+import { encodeNear } from './encode';
 import { save, styleFile } from './files';
 import { VIEW_WIDTHS, VIEWS } from './views';
 
-/** The most that one style's three pictures may weigh. Most styles need well under this. */
-const STYLE_BYTES = 72_000;
+/** What one style's three pictures should weigh. */
+export const STYLE_BYTES = 60_000;
 
 /** In the order of `VIEWS`. The side view stops short of a full profile, which keeps a little of the face. */
 export function shotsOf(yaw: number): Shot[] {
@@ -34,6 +34,6 @@ export function drawStyle(style: Style, catalogue: readonly Style[]): Promise<Sh
 }
 
 export async function writeStylePictures(style: Style, catalogue: readonly Style[]): Promise<void> {
-  const files = await encodeWithin(STYLE_BYTES, await drawStyle(style, catalogue));
+  const files = await encodeNear(STYLE_BYTES, await drawStyle(style, catalogue));
   await Promise.all(VIEWS.map((view, index) => save(styleFile(style.id, view), files[index])));
 }

@@ -15,8 +15,8 @@ export const SKIN = {
   bronze: '#a37152',
   walnut: '#916246',
   mahogany: '#84573f',
-  umber: '#784f39',
-  ebony: '#6e4835',
+  umber: '#7d533b',
+  ebony: '#754c37',
 } satisfies Record<string, Hex>;
 
 export const HAIR = {

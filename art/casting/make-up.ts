@@ -16,7 +16,7 @@ export const MAKE_UP = {
   rose: { lipstick: '#c45e68', liner: 0.3, blush: 0.35 },
   gloss: { lipstick: '#d9757a', liner: 0.3, blush: 0.45 },
   bronze: { lipstick: '#94453c', eyeshadow: '#96592b', liner: 0.6, blush: 0.4 },
-  berry: { lipstick: '#8f3544', eyeshadow: '#70423a', liner: 0.7, blush: 0.35 },
+  berry: { lipstick: '#8f3338', eyeshadow: '#70423a', liner: 0.7, blush: 0.35 },
   redLip: { lipstick: '#c42f3c', liner: 0.7, blush: 0.3 },
   kohl: { eyeshadow: '#554650', liner: 1.1 },
   punk: { lipstick: '#5e2238', eyeshadow: '#4d3f52', liner: 1.4 },

@@ -37,8 +37,10 @@ const WALL_HEIGHT = 400;
 const ORIGIN_Y = 160;
 /** In a landscape picture, where the motif is centred and where it has faded out for a title. */
 const GROUP_CENTRE = 0.69;
-const TITLE_EDGE = 0.33;
-const SHADOW_STRENGTH = 0.4;
+const TITLE_EDGE = 0.38;
+const SHADOW_STRENGTH = 0.5;
+/** The wall is slightly out of focus, which sets the hair off and saves bytes. */
+const DEFOCUS = 0.002;
 
 const shaded = (channel: number): number => 0.9 * channel * Math.sqrt(channel);
 const css = (colour: readonly number[]): string =>
@@ -53,14 +55,15 @@ function wallSvg({ wall, motif }: Backdrop, width: number, height: number): stri
   const landscape = width > height;
   const zoom = height / WALL_HEIGHT;
   const originX = width * (landscape ? GROUP_CENTRE : 0.5);
-  const wash = landscape
-    ? `<stop offset="${TITLE_EDGE}" stop-color="${inks.light}"/><stop offset=".62" stop-color="${inks.light}" stop-opacity="0"/>`
-    : `<stop stop-color="${inks.light}" stop-opacity=".4"/><stop offset=".8" stop-color="${inks.light}" stop-opacity="0"/>`;
+  const titleWash = `<linearGradient id="wash">
+      <stop offset="${TITLE_EDGE}" stop-color="${inks.light}"/>
+      <stop offset="${GROUP_CENTRE}" stop-color="${inks.light}" stop-opacity="0"/>
+    </linearGradient>
+    <rect width="100%" height="100%" fill="url(#wash)"/>`;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
-    <linearGradient id="wash">${wash}</linearGradient>
     <rect width="100%" height="100%" fill="${WALLS[wall]}"/>
     <g transform="translate(${originX} ${ORIGIN_Y * zoom}) scale(${zoom})">${MOTIFS[motif](inks)}</g>
-    <rect width="100%" height="100%" fill="url(#wash)"/>
+    ${landscape ? titleWash : ''}
   </svg>`;
 }
 
@@ -68,6 +71,7 @@ function wallSvg({ wall, motif }: Backdrop, width: number, height: number): stri
 export async function onBackdrop({ width, height, rgba }: Layer, backdrop: Backdrop): Promise<Sharp> {
   const pixels = await sharp(Buffer.from(wallSvg(backdrop, width, height)))
     .removeAlpha()
+    .blur(Math.max(height * DEFOCUS, 0.3))
     .raw()
     .toBuffer();
   const silhouette = new Float32Array(width * height).map((_, pixel) => rgba[pixel * 4 + 3]);

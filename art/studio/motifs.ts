@@ -50,8 +50,8 @@ function memphisShape(index: number): string {
 export const MOTIFS = {
   window: ({ light }) =>
     `<g opacity=".55">${shape('M-400-290L200-50V60L-400-180ZM-400-165L200 75V130L-400-110Z', light)}</g>`,
-  halo: ({ light }) => shape(circle(134), light),
-  arch: ({ light }) => `<g transform="translate(0 -16)">${shape(archway(126), light)}</g>`,
+  halo: ({ light }) => `<g transform="translate(0 40)">${shape(circle(138), light)}</g>`,
+  arch: ({ light }) => `<g transform="translate(0 30)">${shape(archway(132), light)}</g>`,
   sunburst: ({ light }) => {
     const ray = shape('M0 0L-34-700H34Z', light) + line('M0 0L68-700', '#c9a24f', 0.8);
     return `<g transform="translate(0 215)">${repeat(17, (i) => turned(11 * (i - 8), ray))}</g>`;

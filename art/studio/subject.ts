@@ -16,7 +16,7 @@ export interface Subject {
 
 const SHOULDER_LEVEL = -18;
 /** Subjects are drawn larger and shrunk, to smooth their edges: by this much, or to this resolution if that is more. */
-const OVERSAMPLING = 1.75;
+const OVERSAMPLING = 2;
 const FEWEST_SAMPLES_PER_CM = 30.5;
 
 export function prepareSubject(sitter: Sitter, recipe: Recipe): Subject {

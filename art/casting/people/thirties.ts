@@ -94,7 +94,7 @@ export const THIRTIES = {
     skin: SKIN.fair,
     iris: 'blue',
     shapes: { face: 'angular', eyes: 'downturned', brows: 'full', nose: 'straight', lips: 'plump' },
-    proportions: { browLift: -0.4, chinLength: 0.3 },
+    proportions: { browLift: -0.3, chinLength: -0.3, eyeSize: 0.2 },
   },
   rugged: {
     age: 36,

@@ -15,7 +15,7 @@ const IRISES: Record<IrisColour, Hex> = {
   black: '#35211a',
   brown: '#51321d',
   amber: '#7a4f24',
-  hazel: '#6f6336',
+  hazel: '#685a38',
   green: '#606e4e',
   grey: '#66767c',
   blue: '#567890',

@@ -67,9 +67,11 @@ function complexion(sitter: Sitter, palette: Palette): Material {
 }
 
 function portraitLight(sitter: Sitter, figure: Figure, palette: Palette): Material {
-  const highlight = blend([1, 0.98, 0.96], [1, 0.83, 0.72], palette.depth);
+  const highlight = blend([1, 0.98, 0.96], [1, 0.8, 0.66], palette.depth);
   const powers = blend(PALE_FALLOFF, DEEP_FALLOFF, Math.sqrt(palette.depth));
   const falloff = powers.map((power) => tabulate(0, 1.2, (light) => light ** power));
+  // Deep skin shows its form by its highlights more than by its shadows.
+  const sheen = mix(0.29, 0.38, palette.depth);
   // Portrait painters underplay the sides of the nose; modelled in full it takes over the face.
   const noseSoftening = mix(0.42, 0.22, sitter.build);
 
@@ -78,13 +80,13 @@ function portraitLight(sitter: Sitter, figure: Figure, palette: Palette): Materi
     const direct = 0.56 * Math.max(facing(spot, SOFT_BOX) + 0.15, 0) * mix(0.12, 1, key);
     const surround =
       (0.23 + 0.28 * Math.max(normalZ, 0) + 0.05 * Math.max(-normalY, 0)) * mix(0.42, 1, ambient);
-    const recess = y < -17.2 ? 0.13 * figure.body.hollows(x, y, z) : 0.32 * figure.underJaw(x, y, z);
+    const recess = y < -17.2 ? 0.13 * figure.body.hollows(x, y, z) : 0.36 * figure.underJaw(x, y, z);
     const onNose = z > 6 ? bell(x / 2.4, (y + 3.9) / 2) : 0;
     const light = mix((direct + surround) * (1 - recess), 0.95, noseSoftening * onNose);
     for (let channel = 0; channel < 3; channel++) out[channel] *= falloff[channel](light);
 
     const bare = 1 - spot.roots;
-    glaze(out, highlight, 0.29 * bare * key * mix(0.45, 1, ramp(-15, -12, y)) * sheenAt(spot));
+    glaze(out, highlight, sheen * bare * key * mix(0.45, 1, ramp(-15, -12, y)) * sheenAt(spot));
     glaze(out, RIM_LIGHT, 0.2 * bare * ambient * ambient * ramp(0.62, 0.98, normalX * 0.9 - normalZ * 0.5));
   };
 }

@@ -29,16 +29,13 @@ const openFront =
 function withCollar(coat: Coat, body: Body, opening: Field, collar: Field, marks: Field): Garment {
   const covers: Field = (x, y, z) => Math.min(opening(x, y, z), belowCollar(y, z));
   const detail: Field = (x, y, z) => underEdge(collar(x, y, z)) + seams(body, x, y, z) + marks(x, y, z);
+  const standing = standingCollar(body, EASE + 0.5, opening);
+  const pressed: Field = (x, y, z) => standing(x, y, z) + 0.36 * ramp(1.5, 4, opening(x, y, z));
   return {
     covers,
     parts: [
       panel(draped(body, EASE), covers, coat, detail),
-      trim(
-        standingCollar(body, EASE + 0.5, opening),
-        collar,
-        coat,
-        (x, y, z) => 0.12 + 1.4 * stitchedEdge(collar(x, y, z)),
-      ),
+      trim(pressed, collar, coat, (x, y, z) => 0.12 + 1.4 * stitchedEdge(collar(x, y, z))),
     ],
   };
 }

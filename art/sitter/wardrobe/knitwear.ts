@@ -9,7 +9,8 @@ import { belowCollar, draped, panel, ribs, seams, trim, underEdge, type Garment 
 export function pullover(neckline: Neckline, top: Top, body: Body): Garment {
   const covers = NECKLINES[neckline](body);
   const bandWidth = neckline === 'crew' ? 1.1 : 0.6;
-  const band: Field = (x, y, z) => bandWidth / 2 - Math.abs(covers(x, y, z) - bandWidth / 2);
+  const band: Field = (x, y, z) =>
+    Math.min(bandWidth / 2 - Math.abs(covers(x, y, z) - bandWidth / 2), -13 - y);
   const cloth = panel(
     draped(body, 0.24),
     covers,

@@ -6,10 +6,17 @@ export const STYLES_FILE = new URL('../src/catalogue/styles.json', import.meta.u
 export const SERVER_FILE = new URL('../supabase/functions/_shared/catalogue.json', import.meta.url);
 
 function parse(bytes: Uint8Array): unknown {
+  let text = '';
   try {
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return JSON.parse(text);
   } catch (cause) {
-    throw new Error(`styles.json is not JSON in UTF-8: ${(cause as Error).message}`, { cause });
+    const lineAt = (position: string): number => text.slice(0, Number(position)).split('\n').length;
+    const reason = (cause as Error).message.replace(
+      /position (\d+).*/,
+      (_, position) => `line ${lineAt(position)}`,
+    );
+    throw new Error(`styles.json is not JSON in UTF-8: ${reason}`, { cause });
   }
 }
 

@@ -1,9 +1,11 @@
 import { isPortInUse } from '../launcher/addresses';
 import { readSettings } from '../launcher/settings';
-import { connectStack, startStack, type StackControls, type StackOptions } from '../stack';
+import { connectStack, DEFAULT_PORT, startStack, type StackControls, type StackOptions } from '../stack';
 
 const PORTS_PER_STACK = 10;
 const MOST_STACKS = 6;
+/** Below the range that systems lend to outgoing connections, where Supabase's usual port lies. */
+const QUIET_PORTS = 24300;
 
 /** Null when another Forelock command has its stand-ins on those ports. */
 function startUnlessTaken(options: StackOptions): Promise<StackControls | null> {
@@ -30,8 +32,9 @@ export async function openStack(threads: number): Promise<StackControls> {
   if (backend.anonKey)
     return (await startUnlessTaken({ ...options, port: backend.port })) ?? connectStack(backend.port);
 
+  const base = backend.port === DEFAULT_PORT ? QUIET_PORTS : backend.port;
   for (let place = 1; place <= MOST_STACKS; place++) {
-    const port = backend.port + place * PORTS_PER_STACK;
+    const port = base + place * PORTS_PER_STACK;
     const started = !(await isPortInUse(port)) && (await startUnlessTaken({ ...options, port }));
     if (started) return started;
   }

@@ -95,6 +95,12 @@ function* contradictionsIn(style: Style, earlier: readonly Style[]): Generator<s
   }
 }
 
+function describe(issue: v.GenericIssue): string {
+  const field = v.getDotPath(issue) ?? 'entry';
+  if (issue.expected === 'never') return `${field}: is not a known field`;
+  return `${field}: ${issue.input === undefined ? 'is missing' : issue.message}`;
+}
+
 /** Every mistake in the entries of styles.json, each as "id: field: what is wrong". */
 export function problemsIn(entries: unknown): string[] {
   if (!Array.isArray(entries) || entries.length === 0) return ['The file must hold a list of styles.'];
@@ -104,7 +110,7 @@ export function problemsIn(entries: unknown): string[] {
     const result = v.safeParse(StyleSchema, entry);
     const problems = result.success
       ? [...contradictionsIn(result.output, sound)]
-      : result.issues.map((issue) => `${v.getDotPath(issue) ?? 'entry'}: ${issue.message}`);
+      : result.issues.map(describe);
     if (result.success) sound.push(result.output);
     return problems.map((problem) => `${entry?.id || `entry ${place + 1}`}: ${problem}`);
   });

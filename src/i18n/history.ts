@@ -4,7 +4,7 @@ export const HISTORY = defineMessages(
   {
     empty: {
       title: 'No tries yet',
-      message: 'Every style you try is kept here, on this device, ready to compare or take to the salon.',
+      message: 'Every style you try is kept on this device, ready to compare or take to the salon.',
     },
     today: 'Today',
     yesterday: 'Yesterday',

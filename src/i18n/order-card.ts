@@ -8,8 +8,7 @@ export const CARD = defineMessages(
     facts: { fringe: 'Fringe', top: 'Top', sides: 'Sides', back: 'Back', colour: 'Colour' },
     ownColour: 'Keep my own colour',
     myTryOn: 'My try-on',
-    reference: 'Reference',
-    views: { side: 'Side', back: 'Back' },
+    references: { side: 'Side reference', back: 'Back reference' },
     forFun: 'Just for fun',
   },
   {
@@ -18,8 +17,7 @@ export const CARD = defineMessages(
     facts: { fringe: '前髪', top: 'トップ', sides: 'サイド', back: 'バック', colour: 'カラー' },
     ownColour: '今の髪色のまま',
     myTryOn: 'なりたいイメージ',
-    reference: '参考',
-    views: { side: '横', back: '後ろ' },
+    references: { side: '横（参考）', back: '後ろ（参考）' },
     forFun: 'お楽しみ用',
   },
 );
@@ -40,7 +38,10 @@ export const CARD_EDITOR = defineMessages(
     doneTyping: 'Done',
     save: 'Save',
     share: 'Share',
-    gone: { title: 'This try-on is gone', message: 'An order card is made from a result in your history.' },
+    gone: {
+      title: 'This try-on is gone',
+      message: 'To make an order card, choose another result from your history.',
+    },
     openHistory: 'Open History',
   },
   {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 
 import { FREE_PER_MONTH, LATE_REFUNDS_PER_MONTH, MAX_PHOTO_BYTES, PLUS_PER_MONTH } from '@contract/limits';
@@ -57,6 +58,24 @@ test('50 simultaneous try-ons on 8 credits give exactly 8 pictures', async () =>
   assert.equal(await modelCalls(), callsBefore + 8);
   const { freeUsed, packCredits } = await user.call('quota');
   assert.deepEqual([freeUsed, packCredits], [3, 0]);
+});
+
+// A burst seldom hits the instant between reading a balance and writing it, so this holds that instant open.
+test('a try-on and a cancel wait while another call has read the account', async () => {
+  await user.call('quota');
+  for (const send of [() => user.tryOn(), () => user.cancel(crypto.randomUUID())]) {
+    const { answer } = await stack.sql.begin(async (sql) => {
+      await sql`select public.read_quota(${user.anonId})`;
+      let answered = false;
+      const answer = send().finally(() => (answered = true));
+      const waiting = () =>
+        sql`select pid from pg_locks where not granted and pg_backend_pid() = any (pg_blocking_pids(pid))`;
+      while (!answered && (await waiting()).length === 0) await sleep(5);
+      assert.equal(answered, false);
+      return { answer };
+    });
+    assert.equal((await answer).quota.freeUsed, 1);
+  }
 });
 
 test('a request sent many times is charged once, and no repeat claims to be free', async () => {

@@ -63,7 +63,7 @@ export function documentOf(style: Style, id: number): SearchDocument {
     id,
     name: `${name} ${ja.name}`,
     era: era === null ? '' : `${era}s ${String(era).slice(2)}s ${ALSO_CALLED[era] ?? ''}`,
-    aliases: [name.replace(/[ -]/g, ''), ...en.aliases, ...ja.aliases].join(' '),
+    aliases: [name.replace(/[\s-]/g, ''), ...en.aliases, ...ja.aliases].join(' '),
     labels: labelsOf(style).join(' '),
     features: [...Object.values(features), fringe, ja.features.flow, ja.features.texture].join(' '),
     ages: style.ageGroups

@@ -35,6 +35,7 @@ export function ExportText({
   return (
     <Text
       allowFontScaling={false}
+      lang={language}
       style={[TYPEFACES[language ?? appLanguage][weight], look, style]}
       {...rest}
     />

@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { MOST_LOOKS } from '@/hooks/use-looks';
 import { useMessages } from '@/hooks/use-messages';
 import { HISTORY } from '@/i18n/history';
 
-const COMPARES = { fewest: 2, most: 4 };
-
 export function SelectionBar({ ids, onDelete }: { ids: string[]; onDelete: () => void }): ReactElement {
   const t = useMessages(HISTORY);
-  const canCompare = ids.length >= COMPARES.fewest && ids.length <= COMPARES.most;
+  const canCompare = ids.length > 1 && ids.length <= MOST_LOOKS;
   return (
     <View className="gap-2 pb-1">
       <Text role="status" variant="small" tone="muted" className="text-center">

@@ -58,7 +58,10 @@ export function cardContent(generation: Generation, draft: CardDraft, language: 
   const text = style && styleText(style, language);
   const lengths = text && [
     { label: t.facts.fringe, value: text.features.bangs },
-    ...CUT_PARTS.map((part) => ({ label: t.facts[part], value: text.cut[part] })),
+    ...CUT_PARTS.map((part) => ({
+      label: t.facts[part],
+      value: text.cut[part].replaceAll(' mm', '\u00A0mm'),
+    })),
   ];
   const colourFact = {
     label: t.facts.colour,
@@ -74,7 +77,7 @@ export function cardContent(generation: Generation, draft: CardDraft, language: 
     picture: { path: generation.afterPath, aspect: generation.width / generation.height, label: t.myTryOn },
     references: (style ? REFERENCE_VIEWS : []).map((view) => ({
       source: stylePicture(generation.styleId, view),
-      label: `${t.views[view]} · ${t.reference}`,
+      label: t.references[view],
     })),
     facts: [...(lengths ?? []), colourFact],
     notes: CARD_FIELDS.map((field) => ({

@@ -24,7 +24,7 @@ function FactEntry({ label, value, swatch, size, inline }: Fact & Setting): Reac
       >
         {label}
       </CardText>
-      <View style={[row(10), { flexShrink: 1, alignItems: 'center' }]}>
+      <View style={[row(10), { alignItems: 'center' }, inline && { flex: 1 }]}>
         {swatch !== undefined && <View style={disc(size, swatch)} />}
         <CardText size={size} weight="semibold" style={{ flexShrink: 1 }}>
           {value}

@@ -8,15 +8,16 @@ export const GAP = 24;
 export const TILE_GAP = 12;
 export const HEADER_HEIGHT = 108;
 export const COMPACT_HEADER_HEIGHT = 84;
-export const FOOTER_HEIGHT = 88;
-export const CAPTION_HEIGHT = 34;
-export const NOTE_LABEL_WIDTH = 244;
+export const ABOVE_FOOTER = 8;
+export const FOOTER_HEIGHT = 84;
+export const CAPTION_HEIGHT = 40;
+export const NOTE_LABEL_WIDTH = 260;
 export const FACT_LABEL_WIDTH = 100;
 export const FACT_LABEL_SIZE = 21;
 export const LEADING = 1.3;
 
 const INNER_WIDTH = CARD_SIZE.width - 2 * MARGIN;
-const INNER_HEIGHT = CARD_SIZE.height - MARGIN - GAP - FOOTER_HEIGHT;
+const INNER_HEIGHT = CARD_SIZE.height - MARGIN - GAP - ABOVE_FOOTER - FOOTER_HEIGHT;
 const PORTRAIT = 3 / 4;
 const GALLERY_FROM = 930;
 const GALLERY_PICTURE_WIDTH = 664;
@@ -55,7 +56,8 @@ interface Density {
 /** From roomy to tight. The last always fits, and no type is smaller than its. */
 const DENSITIES: Density[] = [
   { size: 38, setting: 'asTyped', leaves: 740 },
-  { size: 34, setting: 'asTyped', leaves: 640 },
+  { size: 34, setting: 'asTyped', leaves: 690 },
+  { size: 32, setting: 'asTyped', leaves: 620 },
   { size: 30, setting: 'asTyped', leaves: 580 },
   { size: 32, setting: 'folded', leaves: 600 },
   { size: 30, setting: 'folded', runIn: true, leaves: 560 },
@@ -90,7 +92,7 @@ function setFacts(facts: Fact[], width: number, size: number, inline: boolean): 
   const lines = sum(
     facts.map(({ value }) => countLines(value, size, inline ? width - FACT_LABEL_WIDTH : width)),
   );
-  const aroundEach = inline ? 6 : lineHeight(FACT_LABEL_SIZE) + 12;
+  const aroundEach = inline ? 6 : lineHeight(FACT_LABEL_SIZE) + 18;
   return { size, inline, height: lines * lineHeight(size) + facts.length * aroundEach };
 }
 

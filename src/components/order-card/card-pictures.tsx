@@ -15,15 +15,20 @@ interface TagProps {
   label: string;
   ground: ColourToken;
   ink: ColourToken;
+  size?: number;
 }
 
-function Tag({ label, ground, ink }: TagProps): ReactElement {
-  const pill: ViewStyle = { borderRadius: px(20), paddingHorizontal: px(16), paddingVertical: px(6) };
+function Tag({ label, ground, ink, size = 22 }: TagProps): ReactElement {
+  const pill: ViewStyle = {
+    borderRadius: px(size),
+    paddingHorizontal: px(0.75 * size),
+    paddingVertical: px(6),
+  };
   return (
     <View
       style={[pill, { position: 'absolute', left: px(14), bottom: px(14), backgroundColor: INKS[ground] }]}
     >
-      <CardText size={22} weight="semibold" colour={ink}>
+      <CardText size={size} weight="semibold" colour={ink}>
         {label}
       </CardText>
     </View>
@@ -37,7 +42,7 @@ export function MainPicture({ content, width }: { content: CardContent; width: n
     <View style={{ width: px(width) }}>
       <ExportPicture path={path} fit={fit} style={{ flex: 1, borderRadius: px(28) }} />
       {content.forFun ? (
-        <Tag label={content.forFun} ground="fun" ink="paper" />
+        <Tag label={content.forFun} ground="fun" ink="paper" size={28} />
       ) : (
         <Tag label={label} ground="paper-ink" ink="paper" />
       )}
@@ -66,7 +71,7 @@ export function ReferenceRow({ references, height }: References & { height: numb
       {references.map(({ source, label }) => (
         <View key={label} style={{ flex: 1, maxWidth: px(Math.max(height * 0.92, 170)) }}>
           <ExportPicture source={source} style={{ height: px(height), borderRadius: px(20) }} />
-          <View style={{ height: px(CAPTION_HEIGHT), justifyContent: 'center' }}>
+          <View style={{ height: px(CAPTION_HEIGHT), paddingTop: px(4) }}>
             <CardText size={20} weight="semibold" colour="paper-muted">
               {label}
             </CardText>

@@ -6,6 +6,7 @@ import { px } from '@/services/export';
 import type { CardContent } from './card-content';
 import { FactList, FactStrip } from './card-facts';
 import {
+  ABOVE_FOOTER,
   COMPACT_HEADER_HEIGHT,
   FOOTER_HEIGHT,
   GAP,
@@ -98,9 +99,10 @@ export function OrderCard(props: OrderCardProps): ReactElement {
   const { content, layout } = props;
   return (
     <CardLanguage value={content.language}>
-      <View style={{ flex: 1, backgroundColor: INKS.paper }}>
+      {/* The layout counts on Japanese lines breaking at any character, not between phrases. */}
+      <View className="web:[word-break:normal]" style={{ flex: 1, backgroundColor: INKS.paper }}>
         <Backdrop />
-        <View style={{ flex: 1, gap: px(GAP), paddingTop: px(MARGIN), paddingHorizontal: px(MARGIN) }}>
+        <View style={{ flex: 1, gap: px(GAP), padding: px(MARGIN), paddingBottom: px(ABOVE_FOOTER) }}>
           {layout.arrangement !== 'compact' && <Header {...props} />}
           {layout.arrangement === 'gallery' ? <Gallery {...props} /> : <Columns {...props} />}
           <CardNotes {...layout.notes} />

@@ -6,7 +6,7 @@ const ZERO_WIDTH_SPACE = '\u200B';
 const WIDTHS: [RegExp, number][] = [
   [/^\u200B/, 0],
   [/\uFE0F/, 1.4],
-  [/^[ iljI.,:;!'’|]/, 0.3],
+  [/^[ \u00A0iljI.,:;!'’|]/, 0.3],
   [/^[ftr()/-]/, 0.43],
   [/^[mwMW@%]/, 1],
   [/^[a-zà-åç-ÿ]/, 0.59],

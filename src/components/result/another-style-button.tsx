@@ -15,5 +15,13 @@ export function AnotherStyleButton({ generation }: { generation: Generation }): 
     router.dismissTo('/styles');
   }
 
-  return <Button compact variant="outline" label={useMessages(RESULT).anotherStyle} onPress={browse} />;
+  return (
+    <Button
+      compact
+      variant="quiet"
+      icon="swap-horizontal"
+      label={useMessages(RESULT).anotherStyle}
+      onPress={browse}
+    />
+  );
 }

@@ -5,7 +5,7 @@ import { Layer, type ViewProps } from './layer';
 
 const PAIR_GAP = 4;
 /** Each half of the pair loses this much of its sides, which is mostly backdrop, to show the head larger. */
-const PAIR_KEEPS = 0.82;
+const PAIR_KEEPS = 0.78;
 
 export interface PageProps extends ViewProps {
   current: boolean;
@@ -30,14 +30,16 @@ export function PairView({ generation, frame: room, zoom, showsBefore, onHold }:
   const height = Math.min(room.height, (width / PAIR_KEEPS) * (generation.height / generation.width));
   const view = { generation, zoom, frame: { width, height } };
   return (
-    <GestureSurface {...view} onHold={onHold} className="flex-row gap-1">
-      <View className="overflow-hidden rounded-l-card" style={view.frame}>
-        <Layer {...view} side="before" />
-      </View>
-      <View className="overflow-hidden rounded-r-card" style={view.frame}>
-        <Layer {...view} side="after" />
-        <Layer {...view} side="before" hidden={!showsBefore} />
-      </View>
-    </GestureSurface>
+    <View className="justify-center overflow-hidden rounded-card bg-fill-strong" style={room}>
+      <GestureSurface {...view} onHold={onHold} className="flex-row gap-1">
+        <View style={view.frame}>
+          <Layer {...view} side="before" />
+        </View>
+        <View style={view.frame}>
+          <Layer {...view} side="after" />
+          <Layer {...view} side="before" hidden={!showsBefore} />
+        </View>
+      </GestureSurface>
+    </View>
   );
 }

@@ -1,11 +1,16 @@
 import { PixelRatio, Platform } from 'react-native';
 import { resizePicture } from '@/services/files/resize-picture';
 import { AppError } from '@/types/failure';
-import { JPEG_QUALITY, type Exporter } from './exporter';
+import type { Exporter } from './exporter';
+
+const JPEG_QUALITY = 0.92;
 
 export const exporter: Exporter = {
   // One device pixel each: a view three times that size can come out blank on iOS.
   unit: () => 1 / PixelRatio.get(),
+
+  // It is all inside the app.
+  prepare: () => undefined,
 
   async draw(view, { width, height, format }) {
     const { captureRef } = await import('react-native-view-shot');

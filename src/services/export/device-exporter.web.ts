@@ -1,4 +1,5 @@
-import { JPEG_QUALITY, type Exporter } from './exporter';
+import { canvasAsBase64 } from '@/services/files/resize-picture.web';
+import type { Exporter } from './exporter';
 
 /** Safari asks before it downloads, and needs the address until the user has answered. */
 const DOWNLOAD_MS = 40_000;
@@ -13,9 +14,23 @@ async function fileFrom(uri: string): Promise<File> {
 export const exporter: Exporter = {
   unit: () => 1,
 
-  async draw(view, format) {
-    const { captureRef } = await import('react-native-view-shot');
-    return captureRef(view, { ...format, quality: JPEG_QUALITY, result: 'base64' });
+  prepare: () => void import('html2canvas').catch(() => undefined),
+
+  // view-shot wraps the same library, but has it copy every open screen and draw at the device's pixel
+  // ratio, which is slower and leaves the text jagged.
+  async draw(view, { width, height, format }) {
+    const { default: html2canvas } = await import('html2canvas');
+    const stage = view as unknown as HTMLElement;
+    const isElsewhere = (element: Element): boolean =>
+      document.body.contains(element) && !element.contains(stage) && !stage.contains(element);
+    const canvas = await html2canvas(stage, {
+      width,
+      height,
+      scale: 1,
+      ignoreElements: isElsewhere,
+      logging: false,
+    });
+    return canvasAsBase64(canvas, format);
   },
 
   async save(uri) {

@@ -1,12 +1,12 @@
 import type { View } from 'react-native';
 import type { PictureFormat } from '@/services/files/resize-picture';
 
-export const JPEG_QUALITY = 0.92;
-
 /** How pictures are made from views, and how they leave the app. */
 export interface Exporter {
   /** The layout units that one pixel of an exported picture takes. */
   unit(): number;
+  /** Fetches whatever `draw` would need the network for. */
+  prepare(): void;
   /** Draws the view at exactly the given size in pixels, as base64. */
   draw(view: View, format: PictureFormat): Promise<string>;
   save(uri: string): Promise<void>;

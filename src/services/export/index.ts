@@ -31,5 +31,6 @@ export async function capturePicture(stage: StageRef, format: PictureFormat): Pr
   return files.uri(path);
 }
 
+export const prepareExports: Exporter['prepare'] = () => exporter.prepare();
 export const saveToPhotos: Exporter['save'] = (uri) => exporter.save(uri);
 export const sharePicture: Exporter['share'] = (uri) => exporter.share(uri);

@@ -17,7 +17,7 @@ const TEXT = 'Preview renderer';
 const PILL = { width: 194, height: 32, padding: 14, baseline: 23 };
 const SHARE_OF_SHORT_SIDE = 0.24;
 
-/** A small label for a picture's lower right corner, saying that no AI made it. */
+/** A small label saying that no AI made the picture. It sits at the bottom centre, clear of the app's corner labels. */
 export function previewMark(picture: { width: number; height: number }): OverlayOptions {
   const scale = (SHARE_OF_SHORT_SIDE * Math.min(picture.width, picture.height)) / PILL.width;
   const width = Math.ceil(PILL.width * scale);
@@ -37,7 +37,7 @@ export function previewMark(picture: { width: number; height: number }): Overlay
   </svg>`;
   return {
     input: Buffer.from(drawing),
-    left: picture.width - width - margin,
+    left: Math.round((picture.width - width) / 2),
     top: picture.height - height - margin,
   };
 }

@@ -45,7 +45,7 @@ const PLAIN_SHORT: Recipe = {
       feather: 1,
       tousle: 0.3,
     },
-    { zone: 'rest', worn: 'clipped', length: 1.8 },
+    { zone: 'rest', worn: 'cropped', length: 1.8 },
   ],
 };
 
@@ -53,7 +53,7 @@ const CROPPED: Recipe = {
   colour: HAIR.black,
   shine: 0.25,
   hairline: 'square',
-  sections: [{ zone: 'rest', worn: 'clipped', length: 0.7 }],
+  sections: [{ zone: 'rest', worn: 'cropped', length: 0.7 }],
 };
 
 export const WELCOME_BEFORE = grownOut(HAIR.darkBrown, 0.6, -27);

@@ -32,6 +32,8 @@ export interface OwnHair {
 
 /** Less hair than this many square cm is mixed with scalp, and shows only roughly what colour it is. */
 const AREA = { ample: 12, least: 2.5 };
+const BROWN_TINT: Rgb = [1.3, 0.9, 0.68];
+const GREY_TINT: Rgb = [1.17, 0.96, 0.78];
 
 /** The part of the old hair that surely shows neither skin nor backdrop. */
 function sureHair(survey: Survey): { mask: Plane; ample: boolean } {
@@ -51,12 +53,15 @@ function sureHair(survey: Survey): { mask: Plane; ample: boolean } {
   return { mask: ample ? deep : planeOf(view, (i) => +(intoHair[i] > 0.15)), ample };
 }
 
-/** A slight green or blue in hair is the sky or the backdrop mirrored in it. A strong one is dye. */
-function withoutReflections(palette: Rgb[]): Rgb[] {
-  const kept = mix(0.3, 1, ramp(1.6, 2.5, Math.max(...palette[2]) / palette[2][0]));
+/** Natural hair lies between neutral and orange. A slight green, blue or magenta is a reflection, and a strong one is dye. */
+function removeColourCast(palette: Rgb[]): Rgb[] {
+  const [bodyRed, bodyGreen, bodyBlue] = palette[2];
+  const dyeStrength = Math.max(bodyGreen / bodyRed, bodyBlue / bodyRed, (1.3 * bodyBlue) / bodyGreen);
+  const keptShare = mix(0.25, 1, ramp(1.6, 2.2, dyeStrength));
   return palette.map(([red, green, blue]) => {
-    const mostGreen = mix(red, Math.min(red, blue), 0.4);
-    return [red, Math.min(green, mix(mostGreen, green, kept)), Math.min(blue, mix(red, blue, kept))];
+    const naturalBlue = Math.min(blue, 0.97 * red, Math.max(0.75 * green, green - 0.4 * (red - green)));
+    const naturalGreen = Math.min(green, mix(naturalBlue, red, 0.5));
+    return [red, mix(naturalGreen, green, keptShare), mix(naturalBlue, blue, keptShare)];
   });
 }
 
@@ -83,7 +88,7 @@ function measureTone({ photo, view, fit }: Survey, mask: Plane): HairTone {
     return rgbOf((c) => 1e-3 + toLinear(quantileAt(close.channels[c], band, 0.5)));
   });
   return {
-    palette: withoutReflections(withoutScalp(palette)),
+    palette: removeColourCast(withoutScalp(palette)),
     contrast: measureContrast(logLight, smoothByScale(logLight, onHair, close), pixels),
   };
 }
@@ -104,11 +109,15 @@ function measureDrift({ view }: Survey, linear: Picture, mask: Plane): Plane[] {
   });
 }
 
-/** A bald head is given brown hair, as dark as its brows suggest. */
-function colourFromBrows({ view, features }: Survey, linear: Picture): Rgb {
+/** Infers a bald head's hair from the brows: dark brown if they contrast with the skin, and greyer as they fade. */
+function inferColourFromBrows({ view, features, skinness, fromFace }: Survey, linear: Picture): Rgb {
   const brows = shapesIn(view, ...features.brows.map(({ top, bottom }) => [...top, ...bottom.toReversed()]));
-  const depth = 0.004 + 0.22 * quantileAt(lumaPlane(linear), pixelsIn(brows), 0.12);
-  return [1.3 * depth, 0.9 * depth, 0.72 * depth];
+  const skin = planeOf(view, (i) => skinness[i] * +(fromFace[i] < -1));
+  const luminance = lumaPlane(linear);
+  const browLuminance = quantileAt(luminance, pixelsIn(brows), 0.25);
+  const greyness = ramp(0.5, 0.8, browLuminance / quantileAt(luminance, pixelsIn(skin, 1000), 0.5));
+  const depth = 0.004 + mix(0.16, 0.6, greyness) * browLuminance;
+  return rgbOf((c) => depth * mix(BROWN_TINT[c], GREY_TINT[c], greyness));
 }
 
 export function readOwnHair(survey: Survey): OwnHair {
@@ -116,7 +125,8 @@ export function readOwnHair(survey: Survey): OwnHair {
   const linear = pictureOf(view, (c) => planeOf(view, (i) => toLinear(view.channels[c][i])));
   const { mask, ample } = sureHair(survey);
   const drift = measureDrift(survey, linear, mask);
-  if (areaOf(view, mask) < AREA.least) return { tone: toneOfColour(colourFromBrows(survey, linear)), drift };
+  if (areaOf(view, mask) < AREA.least)
+    return { tone: toneOfColour(inferColourFromBrows(survey, linear)), drift };
   const tone = measureTone(survey, mask);
   if (ample) return { tone, drift };
   // Scalp shows through stubble, and makes it look lighter and redder than it would if it were grown.

@@ -1,4 +1,4 @@
-import { mix, noise3, ramp } from '../../../art/scene/maths';
+import { clamp, mix, noise3, ramp } from '../../../art/scene/maths';
 import { bodyColour, toneOfColour, type HairTone } from '../analyse/hair-tone';
 import type { PhotoLook } from '../analyse/photo-look';
 import { carry, type View } from '../analyse/view';
@@ -7,9 +7,11 @@ import { luma, toDisplay, toLinear } from '../raster/colour';
 import { planeOf, rgbOf, type Plane, type Rgb } from '../raster/plane';
 
 /** Hair shades itself, so on a head it is darker and a little duller than its swatch. */
-const WORN = { depth: 0.66, saturation: 0.88 };
+const WORN = { depth: 0.56, saturation: 0.86 };
 /** Log gains of red, green and blue for light that has bounced off skin. */
 const WARMTH = [0.05, -0.05, -0.14];
+/** How strongly hair follows the left-to-right gradient of light on the face. */
+const SIDE_LIGHT_GAIN = 0.8;
 
 /** The tone of a swatch (#rrggbb) under the photo's light, or without one the person's own. */
 export function wantedTone(look: PhotoLook, swatch?: string): HairTone {
@@ -19,8 +21,8 @@ export function wantedTone(look: PhotoLook, swatch?: string): HairTone {
   return toneOfColour(rgbOf((c) => WORN.depth * mix(luma(...dye), dye[c], WORN.saturation) * look.light[c]));
 }
 
-export function hexOf(tone: HairTone): string {
-  return `#${Buffer.from(bodyColour(tone).map((value) => Math.round(toDisplay(value) * 255))).toString('hex')}`;
+export function formatHex(linear: Rgb): string {
+  return `#${Buffer.from(linear.map((value) => Math.round(toDisplay(value) * 255))).toString('hex')}`;
 }
 
 /** 0 for black hair, 1 for blond and white. */
@@ -35,20 +37,27 @@ export function rootColour(tone: HairTone, { saturation }: PhotoLook): Rgb {
 /**
  * Gains of red, green and blue over `target`, since hair of one even colour reads as a wig. It varies
  * as the old hair did (a dye follows only its light and shade), in soft patches, and warms beside the face.
+ * It is brighter on the side where the face is lit.
  */
-export function colourDrift({ survey, look }: PhotoAnalysis, target: View, dyed: boolean): Plane[] {
+export function colourDrift({ survey, look, plate }: PhotoAnalysis, target: View, dyed: boolean): Plane[] {
   const { view, fromFace } = survey;
+  const { u, v } = view;
   const { drift } = look.ownHair;
   const warmth = planeOf(
     view,
-    (i) =>
-      look.saturation *
-      (ramp(3.5, 0, fromFace[i]) - 0.3 + 0.6 * noise3(view.u[i] / 2.5, view.v[i] / 5, 0, 4)),
+    (i) => look.saturation * (ramp(3.5, 0, fromFace[i]) - 0.3 + 0.8 * noise3(u[i] / 1.6, v[i] / 5, 0, 4)),
   );
+  const shading = planeOf(view, (i) => {
+    const sideLight = SIDE_LIGHT_GAIN * plate.complexion.sideLight * clamp(u[i] / 7, -1.2, 1.2);
+    const faceShadow = 0.55 * ramp(2, 0.2, fromFace[i]) * ramp(-0.8, 0, fromFace[i]) * ramp(3, -2, v[i]);
+    // The engine lights from above, and most portraits are lit from the front.
+    const crownShadow = 0.4 * ramp(4, 11, v[i]);
+    return 0.12 + sideLight - faceShadow - crownShadow;
+  });
   return drift.map((own, c) => {
     const gains = planeOf(view, (i) => {
-      const asBefore = dyed ? 0.25 * drift[1][i] : 0.6 * mix(drift[1][i], own[i], 0.6);
-      return Math.exp(asBefore + warmth[i] * WARMTH[c]);
+      const asBefore = dyed ? 0.25 * drift[1][i] : 0.4 * drift[1][i] + 0.5 * (own[i] - drift[1][i]);
+      return Math.exp(asBefore + shading[i] + warmth[i] * WARMTH[c]);
     });
     return carry(gains, view, target);
   });

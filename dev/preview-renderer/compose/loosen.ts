@@ -1,12 +1,12 @@
-/** Hair fresh from a recipe is as neat as a wig on a stand. This gives it a few hours of wear. */
-import type { Groom } from '../../../art/hair';
-import { hash, length3, mix, noise1 } from '../../../art/scene/maths';
+/** Hair fresh from a recipe is perfectly regular, and reads as a wig. This perturbs it at four scales. */
+import type { Groom, Recipe } from '../../../art/hair';
+import { hash, length3, mix, noise1, ramp } from '../../../art/scene/maths';
 
 /** Neighbours in a groom are neighbours on the head, so a few in a row can stray together. */
 const STRANDS_PER_TUFT = 4;
-/** In cm: how far the whole mass is pushed out of true, and how far the wildest tuft leaves its lock. */
-const SWAY = 0.26;
-const STRAY = 1;
+const LOCK_SIZE_CM = 2;
+/** The largest displacement at each scale, in cm. `clump` moves all layers of a fringe alike, which opens gaps through them. */
+const AMPLITUDE = { mass: 0.36, lock: 0.55, clump: 0.3, tuft: 1 };
 /** Hair is held by its root for about this many cm. */
 const HELD_FOR = 2;
 
@@ -16,33 +16,54 @@ const BENDS = Float32Array.from({ length: TABLE_SIZE }, (_, i) =>
   noise1(Math.min(i, TABLE_SIZE - i) / STEPS_PER_BEND, 3),
 );
 
-/** Moves the strands, in place. */
-export function loosen({ points, starts, widths, shine }: Groom): void {
-  const bend = (at: number): number => BENDS[(at * STEPS_PER_BEND) & (TABLE_SIZE - 1)];
-  const freedom = mix(1.25, 0.45, shine);
-  for (let strand = 0; strand < widths.length; strand++) {
-    const tuft = Math.floor(strand / STRANDS_PER_TUFT);
-    const stray = STRAY * (0.1 + 0.6 * hash(tuft, 11) ** 3 + 0.9 * hash(strand, 12) ** 14);
-    const pace = mix(0.12, 0.4, hash(tuft, 13));
-    const phase = 100 * hash(tuft, 14) + 0.3 * hash(strand, 15);
-    // Among strands of one width none stands out, and the lock looks moulded.
-    widths[strand] *= 0.6 + 1.7 * hash(strand, 16) ** 3;
+function sampleNoise(position: number): number {
+  return BENDS[(position * STEPS_PER_BEND) & (TABLE_SIZE - 1)];
+}
 
-    let run = 0;
+/** A factor on every amplitude. Braids lose their pattern when their strands move. */
+function getLooseness({ sections, shine = 0.5 }: Recipe): number {
+  const isBraided = sections.some(({ worn }) => worn === 'roped' || worn === 'cornrowed');
+  return isBraided ? 0.15 : mix(1.2, 0.6, shine);
+}
+
+/** Displaces the strands in place. */
+export function loosenStrands({ points, starts, widths }: Groom, recipe: Recipe): void {
+  const looseness = getLooseness(recipe);
+  for (let strand = 0; strand < widths.length; strand++) {
     let p = starts[strand] * 3;
     let x = points[p];
     let y = points[p + 1];
     let z = points[p + 2];
+    const tuft = Math.floor(strand / STRANDS_PER_TUFT);
+    const tuftAmplitude = AMPLITUDE.tuft * (0.08 + 0.5 * hash(tuft, 11) ** 4 + 1.2 * hash(strand, 12) ** 24);
+    const tuftFrequency = mix(0.08, 0.25, hash(tuft, 13));
+    const tuftPhase = 100 * hash(tuft, 14) + 0.3 * hash(strand, 15);
+    const lock =
+      Math.floor(x / LOCK_SIZE_CM) + 64 * Math.floor(y / LOCK_SIZE_CM) + 4096 * Math.floor(z / LOCK_SIZE_CM);
+    const lockAmplitude = AMPLITUDE.lock * hash(lock, 18);
+    const lockPhase = 100 * hash(lock, 19);
+    // Among strands of one width none stands out, and the lock looks moulded.
+    widths[strand] *= 0.65 + 1.2 * hash(strand, 16) ** 3;
+
+    let run = 0;
     for (p += 3; p < starts[strand + 1] * 3; p += 3) {
       run += length3(points[p] - x, points[p + 1] - y, points[p + 2] - z);
       x = points[p];
       y = points[p + 1];
       z = points[p + 2];
-      const free = (freedom * run) / (run + HELD_FOR);
-      const at = phase + run * pace;
-      points[p] += free * (stray * bend(at) + SWAY * bend(20 + 0.3 * y + 0.22 * z + 0.15 * x));
-      points[p + 1] += free * (stray * bend(at + 17) + SWAY * bend(35 + 0.4 * x + 0.2 * z));
-      points[p + 2] += free * (stray * bend(at + 41) + 1.5 * SWAY * bend(50 + 0.3 * y + 0.45 * x));
+      const weight = (looseness * run) / (run + HELD_FOR);
+      for (let axis = 0; axis < 3; axis++) {
+        const tuftOffset = tuftAmplitude * sampleNoise(tuftPhase + 17 * axis + run * tuftFrequency);
+        const lockOffset = lockAmplitude * sampleNoise(lockPhase + 17 * axis + run * 0.06);
+        points[p + axis] += weight * (tuftOffset + lockOffset);
+      }
+      const clumpPosition = 60 + 1.1 * x;
+      const clumpAmplitude = AMPLITUDE.clump * ramp(5, 8, z) * ramp(6, 1, y);
+      points[p] += weight * clumpAmplitude * sampleNoise(clumpPosition);
+      points[p + 1] += weight * clumpAmplitude * 0.5 * sampleNoise(clumpPosition + 23);
+      points[p] += weight * AMPLITUDE.mass * sampleNoise(20 + 0.14 * y + 0.2 * z + 0.1 * x);
+      points[p + 1] += weight * AMPLITUDE.mass * sampleNoise(35 + 0.16 * x + 0.2 * z);
+      points[p + 2] += weight * AMPLITUDE.mass * 1.5 * sampleNoise(50 + 0.16 * y + 0.4 * x);
     }
   }
 }

@@ -1,9 +1,10 @@
 import { mix, ramp } from '../../../art/scene/maths';
+import { hasLongHair } from '../analyse/flanks';
 import type { Survey } from '../analyse/survey';
 import { areaOf, carry, fromBroadParts, paintView, type View } from '../analyse/view';
 import { blur, connectedTo, distanceTo } from '../raster/filters';
 import { membraneFill } from '../raster/membrane';
-import { blankPlane, planeOf, type Picture, type Plane } from '../raster/plane';
+import { blankPlane, pixelsIn, planeOf, quantileAt, type Picture, type Plane } from '../raster/plane';
 import { mapBody, type BodyMap } from './body-map';
 import type { Complexion } from './complexion';
 import { continueGarment, type Garment } from './garment';
@@ -11,6 +12,15 @@ import { quilt } from './texture';
 
 /** A neck is in the chin's shade, so it has about this share of the face's brightness. */
 const NECK_SHADE = 0.88;
+
+/** The skin that shows on the neck and chest, except where it lies deep in the old hair's shadow. */
+function findBareNeck({ view, skinness }: Survey, { tone }: Complexion, body: BodyMap): Plane {
+  const [red] = view.channels;
+  return planeOf(view, (i) => {
+    const isSkin = body.intoBody[i] > 0.3 && !body.head[i] && skinness[i] > 0.5 && body.fromNeckline[i] < 0;
+    return +(isSkin && body.fromHair[i] > mix(0.5, 2, ramp(0.75, 0.5, red[i] / tone[0])));
+  });
+}
 
 /** Skin over the whole neck and chest: a shaded cylinder that meets the skin that shows. */
 function neckSkin({ view, figure, fromFace }: Survey, { tone }: Complexion, bare: Plane): Plane[] {
@@ -40,13 +50,23 @@ function neckSkin({ view, figure, fromFace }: Survey, { tone }: Complexion, bare
 
 /** The parts of a necklace that run in among the hair. */
 function wornAtNeck(
-  { view, fit, trinkets }: Survey,
+  { view, fit, trinkets, look }: Survey,
   { fromModel, fromNeckline, fromHair, head }: BodyMap,
+  bare: Plane,
 ): Plane {
+  // Shadowed skin between locks can pass for a trinket, but jewellery is at least as bright as the neck.
+  const minBrightness = quantileAt(look.brightness, pixelsIn(bare, 500), 0.6);
   const atNeck = planeOf(
     view,
     (i) =>
-      trinkets[i] * +(view.v[i] < fit.chinLevel + 2 && fromModel[i] < 0.2 && fromNeckline[i] < 2 && !head[i]),
+      trinkets[i] *
+      +(
+        look.brightness[i] > minBrightness &&
+        view.v[i] < fit.chinLevel + 1 &&
+        fromModel[i] < -0.1 &&
+        fromNeckline[i] < 2 &&
+        !head[i]
+      ),
   );
   return connectedTo(
     atNeck,
@@ -70,17 +90,27 @@ function keptOfPhoto(
     view,
     0.6 * view.perCm,
   );
-  const fromCollar = fromBroadParts(
+  const darkness = planeOf(view, (i) => ramp(0.88, 0.68, view.channels[0][i] / neck[0][i]));
+  // A dark collar or necklace continues away from the hair. A stray lock on the neck does not.
+  const nonSkinDistance = fromBroadParts(
     view,
-    planeOf(view, (i) => shown[i] * +(survey.skinness[i] < 0.25 && !head[i])),
-    0.4,
+    planeOf(
+      view,
+      (i) => shown[i] * +(survey.skinness[i] < 0.25 && darkness[i] > 0.5 && survey.fromFace[i] > 1),
+    ),
+    0.3,
+  );
+  const collar = connectedTo(
+    planeOf(view, (i) => +(nonSkinDistance[i] < 0.2)),
+    planeOf(view, (i) => +(fromHair[i] > 3)),
+    view,
   );
   const wisps = planeOf(view, (i) => {
-    if (fromNeckline[i] > -0.2 || head[i] || fromCollar[i] < 0.3) return 0;
-    return ramp(2.6, 1.6, fromHair[i]) * ramp(0.88, 0.68, view.channels[0][i] / neck[0][i]);
+    if (fromNeckline[i] > -0.2 || head[i] || collar[i]) return 0;
+    return ramp(3, 2, fromHair[i]) * darkness[i];
   });
   const stained = blur(wisps, view, 0.25 * view.perCm);
-  const worn = wornAtNeck(survey, body);
+  const worn = wornAtNeck(survey, body, bare);
   const kept = planeOf(view, (i) => {
     if (!hangs[i] || worn[i]) return 1;
     return (
@@ -100,27 +130,17 @@ export function restoreBody(
   fromHair: Plane,
   target: View,
 ): Plane {
-  const { view, flanks, skinness } = survey;
+  const { view, flanks } = survey;
   const body = mapBody(survey, fromHair);
   const edge = 2.2 / target.perCm + 0.08;
   const alpha = carry(body.cover, view, target);
   for (let i = 0; i < alpha.length; i++) alpha[i] = ramp(0.5 - edge, 0.5 + edge, alpha[i]);
-  if (flanks.every(({ reach }) => reach !== 'shoulder')) {
+  if (!hasLongHair(flanks)) {
     paintView(plate, target, target.channels, alpha);
     return body.cover;
   }
 
-  const bare = planeOf(
-    view,
-    (i) =>
-      +(
-        body.intoBody[i] > 0.3 &&
-        !body.head[i] &&
-        skinness[i] > 0.5 &&
-        body.fromNeckline[i] < 0 &&
-        fromHair[i] > 0.5
-      ),
-  );
+  const bare = findBareNeck(survey, complexion, body);
   const neck = neckSkin(survey, complexion, bare);
   const garment = continueGarment(survey, body, target);
   const kept = carry(keptOfPhoto(survey, body, garment, bare, neck), view, target);

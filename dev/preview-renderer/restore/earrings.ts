@@ -13,7 +13,7 @@ const LARGEST_EARRING = 5;
 export function restoreEarring(plate: Picture, { photo, view, fit, face, trinkets }: Survey, ear: Ear): void {
   const level = ear.bottom + 0.4;
   const lobe = edgeAt(face.outline, ear.side, level) + 0.4 * ear.side;
-  const byLobe = planeOf(view, (i) => +(length2(view.u[i] - lobe, view.v[i] - level) < 0.7));
+  const byLobe = planeOf(view, (i) => +(length2(view.u[i] - lobe, view.v[i] - level) < 1));
   const earring = connectedTo(trinkets, byLobe, view);
   const area = areaOf(view, earring);
   if (area === 0 || area > LARGEST_EARRING) return;

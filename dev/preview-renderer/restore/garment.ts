@@ -55,6 +55,16 @@ function driftTowardHair({ view, sureHair }: Survey, cleanFabric: Plane): Plane 
   });
 }
 
+/** Pins, beads and shirt fronts: whatever is brighter than any mixture of the fabric and the hair. */
+function findAccessories(
+  { view, look: { brightness }, sureHair, intoPerson, oldHair }: Survey,
+  fabric: Plane,
+): Plane {
+  const limits = [sureHair, fabric].map((mask) => quantileAt(brightness, pixelsIn(mask, 500), 0.97));
+  const threshold = Math.max(...limits) + 0.15;
+  return planeOf(view, (i) => +(brightness[i] > threshold && intoPerson[i] > 1 && !oldHair[i]));
+}
+
 /** Thin ends and shadows that the old hair leaves on the cloth. A lapel or a dark top looks the same, but runs on far from the hair. */
 function findSmudges(
   survey: Survey,
@@ -70,8 +80,10 @@ function findSmudges(
   const bold = planeOf(view, (i) => cloth[i] * +(drift[i] > 4 * noticeable));
   const far = planeOf(view, (i) => +(fromHair[i] > WISP_REACH + 1));
   const fromTailoring = distanceTo(connectedTo(bold, far, view), view);
+  const accessoryDistance = distanceTo(findAccessories(survey, clean), view);
   const marks = planeOf(view, (i) => {
-    const nearHair = fromHair[i] < WISP_REACH && fromNeckline[i] > 1;
+    const nearHair =
+      fromHair[i] < WISP_REACH && fromNeckline[i] > 1 && accessoryDistance[i] > 0.8 * view.perCm;
     return cloth[i] * +(nearHair && drift[i] > noticeable && fromTailoring[i] > view.perCm);
   });
   return blur(marks, view, 1).map((share) => +(share > 0.3));

@@ -6,8 +6,8 @@ import type { PhotoAnalysis } from '../photo-analysis';
 import { luma, toDisplay, toLinear } from '../raster/colour';
 import { planeOf, rgbOf, type Plane, type Rgb } from '../raster/plane';
 
-/** Hair shades itself, so on a head it is darker and a little duller than its swatch. */
-const WORN = { depth: 0.56, saturation: 0.86 };
+/** Hair shades itself, so on a head it is darker, warmer and a little duller than its swatch. */
+const WORN = { depth: 0.5, saturation: 0.9 };
 /** Log gains of red, green and blue for light that has bounced off skin. */
 const WARMTH = [0.05, -0.05, -0.14];
 /** How strongly hair follows the left-to-right gradient of light on the face. */
@@ -18,7 +18,11 @@ export function wantedTone(look: PhotoLook, swatch?: string): HairTone {
   if (!swatch) return look.ownHair.tone;
   const bytes = Buffer.from(swatch.slice(1), 'hex');
   const dye = rgbOf((c) => toLinear(bytes[c] / 255));
-  return toneOfColour(rgbOf((c) => WORN.depth * mix(luma(...dye), dye[c], WORN.saturation) * look.light[c]));
+  return toneOfColour(
+    rgbOf(
+      (c) => WORN.depth * mix(luma(...dye), dye[c], WORN.saturation) * Math.exp(WARMTH[c]) * look.light[c],
+    ),
+  );
 }
 
 export function formatHex(linear: Rgb): string {
@@ -31,7 +35,7 @@ export const palenessOf = (tone: HairTone): number => ramp(0.1, 0.45, Math.sqrt(
 /** In display values. */
 export function rootColour(tone: HairTone, { saturation }: PhotoLook): Rgb {
   const body = bodyColour(tone);
-  return rgbOf((c) => toDisplay(0.65 * mix(luma(...body), body[c] * Math.exp(1.5 * WARMTH[c]), saturation)));
+  return rgbOf((c) => toDisplay(0.58 * mix(luma(...body), body[c] * Math.exp(1.5 * WARMTH[c]), saturation)));
 }
 
 /**

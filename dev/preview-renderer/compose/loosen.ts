@@ -7,6 +7,8 @@ const STRANDS_PER_TUFT = 4;
 const LOCK_SIZE_CM = 2;
 /** The largest displacement at each scale, in cm. `clump` moves all layers of a fringe alike, which opens gaps through them. */
 const AMPLITUDE = { mass: 0.36, lock: 0.55, clump: 0.3, tuft: 1 };
+/** Curls look carved unless this share of their strands wanders off on its own. */
+const CURL_FRIZZ = { share: 0.16, amplitude: 0.8, frequency: 0.5 };
 /** Hair is held by its root for about this many cm. */
 const HELD_FOR = 2;
 
@@ -29,21 +31,26 @@ function getLooseness({ sections, shine = 0.5 }: Recipe): number {
 /** Displaces the strands in place. */
 export function loosenStrands({ points, starts, widths }: Groom, recipe: Recipe): void {
   const looseness = getLooseness(recipe);
+  const frizzShare = recipe.sections.some((section) => 'curl' in section || section.worn === 'pinned')
+    ? CURL_FRIZZ.share
+    : 0;
   for (let strand = 0; strand < widths.length; strand++) {
     let p = starts[strand] * 3;
     let x = points[p];
     let y = points[p + 1];
     let z = points[p + 2];
     const tuft = Math.floor(strand / STRANDS_PER_TUFT);
-    const tuftAmplitude = AMPLITUDE.tuft * (0.08 + 0.5 * hash(tuft, 11) ** 4 + 1.2 * hash(strand, 12) ** 24);
-    const tuftFrequency = mix(0.08, 0.25, hash(tuft, 13));
-    const tuftPhase = 100 * hash(tuft, 14) + 0.3 * hash(strand, 15);
+    const isFrizz = hash(strand, 21) < frizzShare;
+    const wildness = 0.08 + 0.5 * hash(tuft, 11) ** 4 + 1.2 * hash(strand, 12) ** 24;
+    const tuftAmplitude = AMPLITUDE.tuft * wildness + (isFrizz ? CURL_FRIZZ.amplitude : 0);
+    const tuftFrequency = isFrizz ? CURL_FRIZZ.frequency : mix(0.08, 0.25, hash(tuft, 13));
+    const tuftPhase = 100 * hash(isFrizz ? strand : tuft, 14) + 0.3 * hash(strand, 15);
     const lock =
       Math.floor(x / LOCK_SIZE_CM) + 64 * Math.floor(y / LOCK_SIZE_CM) + 4096 * Math.floor(z / LOCK_SIZE_CM);
     const lockAmplitude = AMPLITUDE.lock * hash(lock, 18);
     const lockPhase = 100 * hash(lock, 19);
     // Among strands of one width none stands out, and the lock looks moulded.
-    widths[strand] *= 0.65 + 1.2 * hash(strand, 16) ** 3;
+    widths[strand] *= isFrizz ? 0.5 : 0.65 + 1.2 * hash(strand, 16) ** 3;
 
     let run = 0;
     for (p += 3; p < starts[strand + 1] * 3; p += 3) {

@@ -11,7 +11,7 @@ import { formatHex, palenessOf } from './colouring';
 const MAX_RENDER_LUMINANCE = 0.14;
 /** The luminance of the darkest lowlight, relative to the base colour. */
 const LOWLIGHT_RATIO = 0.08;
-const ROOT_LENGTH_CM = 4.5;
+const ROOT_LENGTH_CM = 5;
 
 /** 1 for neutral hair of middling brightness, which is a mixture of white and dark strands. */
 function measureGreyness(tone: HairTone): number {
@@ -21,7 +21,11 @@ function measureGreyness(tone: HairTone): number {
 }
 
 /** For each point, the share of the lowlight colour from 0 to 255. */
-function computeLowlightShares({ points, starts }: Groom, tone: HairTone): Uint8Array {
+function computeLowlightShares(
+  { points, starts }: Groom,
+  tone: HairTone,
+  maxRootDarkening: number,
+): Uint8Array {
   const paleness = palenessOf(tone);
   const greyness = measureGreyness(tone);
   const shares = new Uint8Array(points.length / 3);
@@ -29,7 +33,7 @@ function computeLowlightShares({ points, starts }: Groom, tone: HairTone): Uint8
     const rootX = points[starts[strand] * 3];
     const rootY = points[starts[strand] * 3 + 1];
     const rootZ = points[starts[strand] * 3 + 2];
-    const rootDarkening = scalpDistance(rootX, rootY, rootZ) < 0.4 ? 0.55 * paleness : 0;
+    const rootDarkening = scalpDistance(rootX, rootY, rootZ) < 0.4 ? maxRootDarkening : 0;
     const streak = noise3(0.6 * rootX, 0.6 * rootY, 0.6 * rootZ, 8) + 0.5 * (hash(strand, 17) - 0.5);
     const streakGain = 1 - mix(0.3, 0.5, paleness) * ramp(-0.2, 0.5, streak);
     const strandGain = hash(strand, 20) < 0.4 ? 1 - 0.85 * greyness : 1;
@@ -37,7 +41,8 @@ function computeLowlightShares({ points, starts }: Groom, tone: HairTone): Uint8
       const x = points[point * 3];
       const y = points[point * 3 + 1];
       const z = points[point * 3 + 2];
-      const rootGain = 1 - rootDarkening * ramp(ROOT_LENGTH_CM, 0, length3(x - rootX, y - rootY, z - rootZ));
+      const rootGain =
+        1 - rootDarkening * ramp(ROOT_LENGTH_CM, 0.5, length3(x - rootX, y - rootY, z - rootZ));
       const occlusion = ramp(3, -1.5, z) * ramp(11, 7.5, Math.abs(x)) * ramp(-2, -7, y);
       // The engine squares each share.
       shares[point] = 255 * Math.sqrt(1 - strandGain * streakGain * rootGain * (1 - 0.7 * occlusion));
@@ -47,15 +52,18 @@ function computeLowlightShares({ points, starts }: Groom, tone: HairTone): Uint8
 }
 
 /** Sets the colours that the engine renders. Only their luminance reaches the result. */
-export function applyLowlights(groom: Groom, tone: HairTone): Groom {
+export function applyLowlights(groom: Groom, tone: HairTone, naturalTone: HairTone): Groom {
   const body = bodyColour(tone);
   const gain = Math.min(1, MAX_RENDER_LUMINANCE / luma(...body));
+  // Bleached hair shows its natural colour at the roots.
+  const bleaching = ramp(1.2, 4, luma(...body) / luma(...bodyColour(naturalTone)));
+  const rootDarkening = mix(0.6 * palenessOf(tone), 0.97, bleaching);
   return {
     ...groom,
     colour: formatHex(rgbOf((c) => body[c] * gain)),
     accent: {
       colour: formatHex(rgbOf((c) => body[c] * gain * LOWLIGHT_RATIO)),
-      shares: computeLowlightShares(groom, tone),
+      shares: computeLowlightShares(groom, tone, rootDarkening),
     },
   };
 }

@@ -6,7 +6,7 @@ import { blur, connectedTo, distanceTo } from '../raster/filters';
 import { membraneFill } from '../raster/membrane';
 import { blankPlane, pixelsIn, planeOf, quantileAt, type Picture, type Plane } from '../raster/plane';
 import { mapBody, type BodyMap } from './body-map';
-import type { Complexion } from './complexion';
+import { shadeChannel, type Complexion } from './complexion';
 import { continueGarment, type Garment } from './garment';
 import { quilt } from './texture';
 
@@ -27,11 +27,11 @@ function neckSkin({ view, figure, fromFace }: Survey, { tone }: Complexion, bare
   const [[left, collarLevel], [right]] = figure.collar;
   const shading = planeOf(view, (i) => {
     const across = Math.abs((2 * view.u[i] - left - right) / (right - left));
-    const roundness = mix(0.08, 0.24, ramp(-3, 1, view.v[i] - collarLevel)) * ramp(0.5, 1.15, across);
+    const roundness = mix(0.07, 0.2, ramp(-3, 1, view.v[i] - collarLevel)) * ramp(0.5, 1.15, across);
     return (1 - roundness) * mix(0.8, 1, ramp(-0.3, 2, fromFace[i]));
   });
   const unshaded = membraneFill(
-    view.channels.map((channel) => planeOf(view, (i) => channel[i] / shading[i])),
+    view.channels.map((channel, c) => planeOf(view, (i) => channel[i] / shadeChannel(shading[i], c))),
     bare,
     view,
     4,
@@ -39,12 +39,12 @@ function neckSkin({ view, figure, fromFace }: Survey, { tone }: Complexion, bare
   const fromBare = distanceTo(bare, view);
   // Skin beside long hair lies in its shadow, which goes when the hair does.
   const mostDoubt = areaOf(view, bare) < 1 ? 1 : 0.5;
+  const lightening = planeOf(
+    view,
+    (i) => mostDoubt * ramp(0, 2.5 * view.perCm, fromBare[i]) * ramp(1, 0.8, unshaded[1][i] / tone[1]),
+  );
   return unshaded.map((plane, c) =>
-    planeOf(
-      view,
-      (i) =>
-        shading[i] * mix(plane[i], NECK_SHADE * tone[c], mostDoubt * ramp(0, 2.5 * view.perCm, fromBare[i])),
-    ),
+    planeOf(view, (i) => shadeChannel(shading[i], c) * mix(plane[i], NECK_SHADE * tone[c], lightening[i])),
   );
 }
 

@@ -1,10 +1,11 @@
-import { length2, ramp } from '../../../art/scene/maths';
+import { clamp, length2, ramp } from '../../../art/scene/maths';
 import type { Ear } from '../analyse/ears';
 import { edgeAt } from '../analyse/head-fit';
 import type { Survey } from '../analyse/survey';
 import { areaOf, carry, paintView, pointsIn, viewOf } from '../analyse/view';
 import { blur, connectedTo } from '../raster/filters';
 import { planeOf, type Picture } from '../raster/plane';
+import { boundsOf } from '../raster/polygon';
 
 /** In square cm. Anything larger beside a lobe is a collar, or backdrop seen through the hair. */
 const LARGEST_EARRING = 5;
@@ -13,11 +14,24 @@ const LARGEST_EARRING = 5;
 export function restoreEarring(plate: Picture, { photo, view, fit, face, trinkets }: Survey, ear: Ear): void {
   const level = ear.bottom + 0.4;
   const lobe = edgeAt(face.outline, ear.side, level) + 0.4 * ear.side;
-  const byLobe = planeOf(view, (i) => +(length2(view.u[i] - lobe, view.v[i] - level) < 1));
+  const byLobe = planeOf(view, (i) => +(length2(view.u[i] - lobe, view.v[i] - level) < 1.4));
   const earring = connectedTo(trinkets, byLobe, view);
   const area = areaOf(view, earring);
   if (area === 0 || area > LARGEST_EARRING) return;
-  const target = viewOf(photo, fit.camera, Infinity, pointsIn(view, earring), 0.3);
-  const cover = carry(blur(earring, view, 1), view, target).map((share) => ramp(0.5, 0.8, share));
-  paintView(plate, target, target.channels, cover);
+  const points = pointsIn(view, earring);
+  const source = viewOf(photo, fit.camera, Infinity, points, 0.3);
+  const cover = carry(blur(earring, view, 1), view, source).map((share) => ramp(0.45, 0.75, share));
+
+  // A drawn lobe is not exactly where the real one was, so the earring moves until it touches it.
+  const { least, most } = boundsOf(points, 0.1);
+  const offsetX = Math.round((lobe - clamp(lobe, least[0], most[0])) * source.perCm);
+  const offsetY = Math.round((clamp(level, least[1], most[1]) - level) * source.perCm);
+  const left = clamp(source.left + offsetX, 0, photo.width - source.width);
+  const top = clamp(source.top + offsetY, 0, photo.height - source.height);
+  paintView(
+    plate,
+    { left, top, width: source.width, height: source.height, step: 1 },
+    source.channels,
+    cover,
+  );
 }

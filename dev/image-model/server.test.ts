@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import { after, describe, it } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import sharp from 'sharp';
+import catalogue from '../../supabase/functions/_shared/catalogue.json';
+import { HAIR_COLOURS } from '../../supabase/functions/_shared/contract/hair-colours';
+import { editPhoto } from '../../supabase/functions/generate/image-model';
+import { buildPrompt } from '../../supabase/functions/generate/prompt';
+import { createReference, MAX_HAIR_SSIM, measureSimilarity, MIN_FACE_SSIM } from '../model-check/similarity';
+import { previewMark } from './mark';
+import { readPrompt } from './read-prompt';
+import { startImageModel } from './server';
+
+describe('readPrompt', () => {
+  it("reads every style from the server's prompt", () => {
+    for (const [styleId, style] of Object.entries(catalogue))
+      assert.deepEqual(readPrompt(buildPrompt(style, 'keep')), { styleId, swatch: undefined });
+  });
+
+  it("reads every colour from the server's prompt", () => {
+    for (const { id, swatch } of HAIR_COLOURS)
+      assert.equal(readPrompt(buildPrompt(catalogue.afro, id)).swatch, swatch);
+  });
+});
+
+it('places the preview mark at the bottom centre', async () => {
+  const { input, left, top } = previewMark({ width: 768, height: 1024 });
+  const { width } = await sharp(input).metadata();
+  assert.ok(Math.abs(left + width / 2 - 384) <= 1 && top > 950, `left ${left}, top ${top}`);
+});
+
+describe("the stand-in, called by the server's own client", async () => {
+  const server = await startImageModel({ port: 0 });
+  after(server.close);
+  const portrait = await sharp('dev/samples/short-hair-man.jpg').resize(512).toBuffer();
+
+  async function requestEdit(
+    behaviour,
+    { photo = portrait, prompt = buildPrompt(catalogue['buzz-cut'], 'keep'), ...overrides } = {},
+  ) {
+    await server.setBehaviour(behaviour);
+    const model = {
+      endpoint: `${server.url}/v1/images/edits`,
+      key: server.key,
+      timeoutMs: 60_000,
+      ...overrides,
+    };
+    return Buffer.from((await editPhoto(model, photo, prompt)).image, 'base64');
+  }
+
+  async function readSize(image) {
+    const { width, height } = await sharp(image).metadata();
+    return { width, height };
+  }
+
+  it('"render" changes the hair and keeps the face', async () => {
+    const { faceSsim, hairSsim } = await measureSimilarity(
+      await createReference(portrait),
+      await requestEdit('render'),
+    );
+    assert.ok(faceSsim >= MIN_FACE_SSIM && hairSsim < MAX_HAIR_SSIM, `face ${faceSsim}, hair ${hairSsim}`);
+  });
+
+  it('"render" rejects a photo without a face', async () => {
+    const photo = await sharp(portrait)
+      .extract({ left: 0, top: 0, width: 64, height: 64 })
+      .resize(512)
+      .toBuffer();
+    await assert.rejects(requestEdit('render', { photo }), /answered 400/);
+  });
+
+  it('"render" rejects a prompt that names no catalogue style', async () => {
+    await assert.rejects(requestEdit('render', { prompt: 'Add a hat.' }), /answered 400/);
+  });
+
+  it('rejects bytes that are not an image', async () => {
+    await assert.rejects(requestEdit('instant', { photo: Buffer.from('text') }), /answered 400/);
+  });
+
+  it('rejects a wrong key', async () => {
+    await assert.rejects(requestEdit('instant', { key: 'wrong' }), /answered 401/);
+  });
+
+  it('"instant" returns a picture of the same size', async () => {
+    assert.deepEqual(await readSize(await requestEdit('instant')), await readSize(portrait));
+  });
+
+  it('"square" returns a picture of another aspect ratio', async () => {
+    assert.deepEqual(await readSize(await requestEdit('square')), { width: 640, height: 640 });
+  });
+
+  it('"hold" responds only after release', { timeout: 60_000 }, async ({ signal }) => {
+    const events = [];
+    const response = requestEdit('hold').then(() => events.push('response'));
+    while ((await server.state()).held === 0) await sleep(10, undefined, { signal });
+    events.push('release');
+    await Promise.all([server.release(), response]);
+    assert.deepEqual(events, ['release', 'response']);
+  });
+
+  it('"stall" causes a timeout', async () => {
+    await assert.rejects(requestEdit('stall', { timeoutMs: 200 }), { code: 'timeout' });
+  });
+
+  it('"fail" responds with status 500', () => assert.rejects(requestEdit('fail'), /answered 500/));
+
+  it('"refuse" causes a safety refusal', () =>
+    assert.rejects(requestEdit('refuse'), { code: 'safetyRefusal' }));
+
+  it('"empty" returns no picture', () => assert.rejects(requestEdit('empty'), /returned no picture/));
+});

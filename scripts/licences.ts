@@ -70,4 +70,4 @@ const texts = {
 const uncovered = libraries.find(({ licence }) => !(licence in texts));
 if (uncovered) throw new Error(`Add the text of ${uncovered.licence}, which ${uncovered.name} is under.`);
 
-writeFileSync('src/config/licences.json', `${JSON.stringify({ works, libraries, texts }, null, 2)}\n`);
+writeFileSync('src/config/licences.generated.json', JSON.stringify({ works, libraries, texts }));

@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import credits from '@/config/licences.json';
+import credits from '@/config/licences.generated.json';
 import { useMessages } from '@/hooks/use-messages';
 import { LICENCES } from '@/i18n/about/licences';
 import { classNames } from '@/utils/class-names';

@@ -1,13 +1,21 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import { cssInterop } from 'nativewind';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import glyphMap from '@/config/icons.generated.json';
 import { classNames } from '@/utils/class-names';
 import { TEXT_TONES, TINTS, type Tint, type Tone } from './tones';
 
+// The font and glyph map are the subset that scripts/icon-font generates.
+const MaterialCommunityIcons = createIconSet(
+  glyphMap,
+  'forelock-icons',
+  require('@/config/icons.generated.ttf'),
+);
+
 cssInterop(MaterialCommunityIcons, { className: 'style' });
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof glyphMap;
 
 export const ICON_FONT = MaterialCommunityIcons.font;
 

@@ -32,11 +32,12 @@ export function WipeView({ current, showsBefore, onHold, ...view }: PageProps): 
     transform: [{ translateX: share.get() * width - GRIP_WIDTH / 2 }],
   }));
 
-  // It starts at the first movement, before the pager has a chance.
+  // Activating on the first move cancels the pager's pan. With minDistance 0 it would activate on touch-down,
+  // before that pan has begun, and both would run.
   const drag = useMemo(
     () =>
       Gesture.Pan()
-        .minDistance(0)
+        .minDistance(1)
         .onBegin(({ absoluteX }) => grabOffset.set(absoluteX - share.get() * width))
         .onUpdate(({ absoluteX }) => share.set(clamp((absoluteX - grabOffset.get()) / width, 0, 1)))
         .onEnd(() => scheduleOnRN(setRestingShare, share.get())),

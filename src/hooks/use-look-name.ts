@@ -1,5 +1,5 @@
 import type { HairColour } from '@contract/hair-colours';
-import { styleById, styleText } from '@/catalogue/styles';
+import { getStyleName } from '@/catalogue/style-name';
 import { HAIR_COLOUR_NAMES } from '@/i18n/hair-colours';
 import { useLanguage } from './use-messages';
 
@@ -7,9 +7,7 @@ import { useLanguage } from './use-messages';
 export function useLookName(): (look: { styleId: string; colour: HairColour }) => string {
   const language = useLanguage();
   return ({ styleId, colour }) => {
-    const style = styleById(styleId);
-    // A later catalogue may have dropped a style that History still holds.
-    const name = style ? styleText(style, language).name : styleId;
+    const name = getStyleName(styleId, language);
     return colour === 'keep' ? name : `${name} · ${HAIR_COLOUR_NAMES[language][colour]}`;
   };
 }

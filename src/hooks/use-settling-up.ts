@@ -3,7 +3,7 @@ import { TRY_ON } from '@/i18n/try-on';
 import { onReconnect } from '@/services/network';
 import { tidyRecords } from '@/services/records';
 import { showToast } from '@/services/toast';
-import { useProfile } from '@/stores/profile';
+import { mayHaveRecords, useProfile } from '@/stores/profile';
 import { settleAll, useSettlement } from '@/stores/settlement';
 import { useTryOn } from '@/stores/try-on';
 import { afterPaint } from './after-paint';
@@ -14,13 +14,12 @@ const RETRY_MS = 30_000;
 /** Finishes what the last run left undone, and keeps after any credit that is not accounted for. */
 export function useSettlingUp(): void {
   const t = useMessages(TRY_ON);
-  // Someone who has never agreed has no records, so the database stays closed.
-  const mayHaveRecords = useProfile((profile) => profile.consentAt !== null || profile.anonId !== null);
+  const isEnabled = useProfile(mayHaveRecords);
   const { outstanding, latest } = useSettlement();
 
   useEffect(() => {
-    if (mayHaveRecords) return afterPaint(() => void tidyRecords().then(settleAll));
-  }, [mayHaveRecords]);
+    if (isEnabled) return afterPaint(() => void tidyRecords().then(settleAll));
+  }, [isEnabled]);
 
   useEffect(() => {
     if (!outstanding) return;

@@ -4,10 +4,6 @@ export const CATALOGUE = defineMessages(
   {
     search: 'Search styles',
     searchHint: 'Try “bob”, “fringe” or “80s”',
-    searchFailed: {
-      title: 'Search could not load',
-      message: 'Check your connection. The filters still work without it.',
-    },
     tags: 'Style tag',
     allTags: 'All',
     unisexIncluded: (count: string) => `${count}, unisex included`,
@@ -28,10 +24,6 @@ export const CATALOGUE = defineMessages(
   {
     search: 'スタイルを検索',
     searchHint: 'ボブ、前髪、80年代など',
-    searchFailed: {
-      title: '検索を読み込めません',
-      message: '通信状況をご確認ください。絞り込みはそのまま使えます。',
-    },
     tags: 'スタイルのタグ',
     allTags: 'すべて',
     unisexIncluded: (count) => `${count}（ユニセックス含む）`,

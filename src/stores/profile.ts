@@ -39,3 +39,8 @@ export const useProfile = persisted<Profile>(
     setAppearance: (appearance) => set({ appearance }),
   }),
 );
+
+/** False for a user who has never consented, so that start-up work can leave the database closed. */
+export function mayHaveRecords({ consentAt, anonId }: Profile): boolean {
+  return consentAt !== null || anonId !== null;
+}

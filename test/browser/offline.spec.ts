@@ -10,12 +10,13 @@ test('browses, opens History and edits a card with the network off, and says so 
 }) => {
   const tab = (name: string) => page.getByRole('tab', { name });
   await seedHistory(app, [{ styleId: 'wolf-cut' }]);
+  // After Home, a browser fetches the chunks that a phone has in its bundle. The exporter's is the last.
+  const exporterLoaded = page.waitForEvent('requestfinished', (request) =>
+    request.url().includes('html2canvas'),
+  );
   await app.open('/');
   await app.anonId();
-  // A browser fetches after Home what a phone has built in. SQLite is the last of it.
-  await expect
-    .poll(() => page.workers()[0]?.evaluate(`performance.getEntriesByType('resource').length`))
-    .toBeGreaterThan(0);
+  await exporterLoaded;
   await context.setOffline(true);
 
   await tab('History').click();

@@ -1,25 +1,11 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { LoadingState } from '@/components/ui/spinner';
 import { useMessages } from '@/hooks/use-messages';
 import { CATALOGUE } from '@/i18n/catalogue';
 import { COMMON } from '@/i18n/common';
 import { useBrowsing } from '@/stores/browsing';
 import { usePreferences } from '@/stores/preferences';
-import { useSearchIndex } from '@/stores/search-index';
-
-export function AwaitingSearch(): ReactElement {
-  const t = useMessages(CATALOGUE);
-  const { retry } = useMessages(COMMON);
-  const { status, load } = useSearchIndex();
-  if (status !== 'failed') return <LoadingState />;
-  return (
-    <EmptyState icon="wifi-off" {...t.searchFailed}>
-      <Button label={retry} onPress={load} />
-    </EmptyState>
-  );
-}
 
 export function NoStyles({ onClear }: { onClear: () => void }): ReactElement {
   const t = useMessages(CATALOGUE);

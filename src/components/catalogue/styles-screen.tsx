@@ -5,6 +5,7 @@ import type { Style } from '@/catalogue/types';
 import { TabHeader } from '@/components/shell/tab-header';
 import { Chip } from '@/components/ui/chip';
 import { Screen } from '@/components/ui/screen';
+import { LoadingState } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { afterPaint } from '@/hooks/after-paint';
@@ -18,7 +19,7 @@ import { useBrowsing } from '@/stores/browsing';
 import { usePreferences } from '@/stores/preferences';
 import { useSearchIndex } from '@/stores/search-index';
 import { FilterBar } from './filter-bar';
-import { AwaitingSearch, NoStyles } from './no-styles';
+import { NoStyles } from './no-styles';
 import { StyleList } from './style-list';
 import { StyleSearchField } from './style-search-field';
 import { OtherTags, TagControl } from './tag-control';
@@ -101,7 +102,7 @@ export function StylesScreen(): ReactElement {
         footer={
           <>
             {shown.length === 0 && (
-              <View role="status">{ready ? <NoStyles onClear={clear} /> : <AwaitingSearch />}</View>
+              <View role="status">{ready ? <NoStyles onClear={clear} /> : <LoadingState />}</View>
             )}
             <OtherTags hidden={hiddenByTag} />
           </>

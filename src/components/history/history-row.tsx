@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { memo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { styleById, styleText } from '@/catalogue/styles';
+import { getStyleName } from '@/catalogue/style-name';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -34,8 +34,7 @@ export const HistoryRow = memo(function HistoryRow({
   const language = useLanguage();
   const t = HISTORY[language];
   const { id, colour } = generation;
-  const style = styleById(generation.styleId);
-  const name = style ? styleText(style, language).name : t.retiredStyle;
+  const name = getStyleName(generation.styleId, language);
   const time = formatDate(generation.createdAt, 'time', language);
   const isSelecting = selected !== undefined;
   // A browser reports a click at the end of a swipe with the mouse.

@@ -1,12 +1,12 @@
 import { HAIR_COLOURS } from '@contract/hair-colours';
 import type { ImageRequireSource } from 'react-native';
+import { getStyleName } from '@/catalogue/style-name';
 import { styleById, styleText } from '@/catalogue/styles';
 import type { IconName } from '@/components/ui/icon';
 import { stylePicture } from '@/config/style-pictures';
 import { COMMON } from '@/i18n/common';
 import { formatDate } from '@/i18n/dates';
 import { HAIR_COLOUR_NAMES } from '@/i18n/hair-colours';
-import { HISTORY } from '@/i18n/history';
 import { CARD } from '@/i18n/order-card';
 import type { Generation } from '@/types/generation';
 import type { Language } from '@/types/language';
@@ -72,7 +72,7 @@ export function cardContent(generation: Generation, draft: CardDraft, language: 
   return {
     language,
     heading: `${t.title} · ${formatDate(generation.createdAt, 'date', language)}`,
-    styleName: text?.name ?? HISTORY[language].retiredStyle,
+    styleName: getStyleName(generation.styleId, language),
     forFun: style?.isCreative ? t.forFun : null,
     picture: { path: generation.afterPath, aspect: generation.width / generation.height, label: t.myTryOn },
     references: (style ? REFERENCE_VIEWS : []).map((view) => ({

@@ -1,4 +1,5 @@
 import { useCreditsUpkeep } from '@/hooks/use-credits-upkeep';
+import { useExporterPreload } from '@/hooks/use-exporter-preload';
 import { useInterruptedPick } from '@/hooks/use-interrupted-pick';
 import { useSettlingUp } from '@/hooks/use-settling-up';
 
@@ -7,5 +8,6 @@ export function Upkeep(): null {
   useCreditsUpkeep();
   useSettlingUp();
   useInterruptedPick();
+  useExporterPreload();
   return null;
 }

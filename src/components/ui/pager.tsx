@@ -1,10 +1,9 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
-import { classNames } from '@/utils/class-names';
 
 /** A finger must travel this far sideways to page, so vertical scrolling and nearer gestures go first. */
-export const PAGE_SLOP = 14;
+const PAGE_SLOP = 14;
 
 interface PagerProps<T> {
   pages: readonly T[];
@@ -65,29 +64,5 @@ export function Pager<T>({
         <View style={{ flex: 1, pointerEvents: moving ? 'none' : 'auto' }}>{renderPage(item, place)}</View>
       )}
     />
-  );
-}
-
-export function PageDots({
-  count,
-  index,
-  className,
-}: {
-  count: number;
-  index: number;
-  className?: string;
-}): ReactElement {
-  return (
-    <View aria-hidden className={classNames('flex-row justify-center gap-1.5', className)}>
-      {Array.from({ length: count }, (_, dot) => (
-        <View
-          key={dot}
-          className={classNames(
-            'h-1.5 rounded-full',
-            dot === index ? 'w-5 bg-primary' : 'w-1.5 bg-line-strong',
-          )}
-        />
-      ))}
-    </View>
   );
 }

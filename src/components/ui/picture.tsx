@@ -1,6 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
 import { cssInterop } from 'nativewind';
 import type { ReactElement } from 'react';
+import { useOnDevice } from '@/hooks/use-on-device';
 
 cssInterop(Image, { className: 'style' });
 
@@ -11,8 +12,11 @@ export interface PictureProps extends ImageProps {
 
 /** Not draggable, since a browser's image drag would cancel our own gestures. */
 export function Picture({ label = '', ...rest }: PictureProps): ReactElement {
+  // In prerendered HTML expo-image emits only `placeholder`, so pass `source` there until hydration.
+  const placeholder = useOnDevice() ? undefined : (rest.source as ImageProps['placeholder']);
   return (
     <Image
+      placeholder={placeholder}
       accessible={label !== ''}
       accessibilityLabel={label}
       draggable={false}

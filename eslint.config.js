@@ -52,7 +52,14 @@ export default defineConfig([
       ],
     },
   },
-  { files: TESTS, rules: { 'import/no-restricted-paths': 'off' } },
+  {
+    files: TESTS,
+    rules: {
+      'import/no-restricted-paths': 'off',
+      // Playwright requires a destructuring pattern as a fixture's first parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
   { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

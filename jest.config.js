@@ -25,6 +25,18 @@ function phone(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.native.test.{ts,tsx}', '<rootDir>/test/native/**/*.test.{ts,tsx}'],
+    // renderRouter enables fake timers. Timers set in the first render must still fire, and passing a fake
+    // handle to Node's clearImmediate stalls every later immediate.
+    fakeTimers: {
+      doNotFake: [
+        'setImmediate',
+        'clearImmediate',
+        'setTimeout',
+        'clearTimeout',
+        'requestAnimationFrame',
+        'cancelAnimationFrame',
+      ],
+    },
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],

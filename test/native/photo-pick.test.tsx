@@ -2,13 +2,14 @@ import { readFileSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as ImagePicker from 'expo-image-picker';
 import { Slot } from 'expo-router';
-import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
 import PhotoRoute from '@/app/photo';
 import { useInterruptedPick } from '@/hooks/use-interrupted-pick';
 import { SELFIE } from '../support/drawn-photos';
 import { CACHE, device } from './mocks/device';
 import { unreleased } from './mocks/expo-image-manipulator';
+import { findText, pressButton, renderRoutes, waitUntil } from './support/screen';
 
 const mockStartTryOn = jest.fn();
 
@@ -16,7 +17,6 @@ jest.mock('@/hooks/use-start-try-on', () => ({ useStartTryOn: () => mockStartTry
 jest.mock('expo-image-picker');
 
 const picker = jest.mocked(ImagePicker);
-const PATIENCE = { timeout: 30_000 };
 
 function Layout() {
   useInterruptedPick();
@@ -24,8 +24,7 @@ function Layout() {
 }
 
 function launch(initialUrl = '/photo?style=french-bob') {
-  renderRouter({ _layout: Layout, index: () => null, photo: PhotoRoute }, { initialUrl });
-  jest.useRealTimers();
+  renderRoutes({ _layout: Layout, index: () => null, photo: PhotoRoute }, initialUrl);
 }
 
 function selfie() {
@@ -33,8 +32,6 @@ function selfie() {
   device.files.set(uri, readFileSync(SELFIE));
   return { canceled: false, assets: [{ uri, width: 768, height: 1024 }] };
 }
-
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }, PATIENCE));
 
 beforeEach(async () => {
   jest.clearAllMocks();
@@ -47,8 +44,8 @@ beforeEach(async () => {
 test('Acceptance 10: Permission denied', async () => {
   picker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
   launch();
-  await press('Choose from library');
-  await press('Open Settings');
+  await pressButton('Choose from library');
+  await pressButton('Open Settings');
 
   expect(screen.getByText('Photo access is off')).toBeOnTheScreen();
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
@@ -62,38 +59,38 @@ test('a refused camera is explained until it is allowed, and a broken one has it
     .mockRejectedValueOnce(new Error('busy'));
   launch();
   for (const heading of ['Camera access is off', 'See it on you', "The camera didn't give us a photo"]) {
-    await press('Take a photo');
-    expect(await screen.findByText(heading, {}, PATIENCE)).toBeOnTheScreen();
+    await pressButton('Take a photo');
+    expect(await findText(heading)).toBeOnTheScreen();
   }
 });
 
 test('a selfie is reframed, coloured and confirmed, and leaves no copy in the cache or in memory', async () => {
   picker.launchCameraAsync.mockResolvedValueOnce(selfie());
   launch();
-  for (const button of ['Take a photo', 'Adjust frame', 'Zoom in', 'Done']) await press(button);
-  await waitFor(() => expect(screen.queryByText('Done')).toBeNull(), PATIENCE);
+  for (const button of ['Take a photo', 'Adjust frame', 'Zoom in', 'Done']) await pressButton(button);
+  await waitUntil(() => !screen.queryByText('Done'));
   fireEvent.press(screen.getByRole('radio', { name: 'Silver' }));
-  await press('Use this photo');
+  await pressButton('Use this photo');
   screen.unmount();
 
   expect(picker.launchCameraAsync).toHaveBeenCalledWith(expect.objectContaining({ cameraType: 'front' }));
   expect(mockStartTryOn.mock.calls).toMatchObject([
     [{ styleId: 'french-bob', colour: 'silver', photo: { width: 668, height: 890 } }],
   ]);
-  await waitFor(() => expect([...device.filesUnder(CACHE), ...unreleased]).toHaveLength(0), PATIENCE);
+  await waitUntil(() => device.filesUnder(CACHE).length === 0 && unreleased.size === 0);
 });
 
 if (Platform.OS === 'android') {
   test('an app killed behind the camera comes back to the same style with the photo', async () => {
     picker.launchCameraAsync.mockReturnValueOnce(new Promise(() => undefined));
     launch();
-    await press('Take a photo');
-    await waitFor(() => expect(picker.launchCameraAsync).toHaveBeenCalled(), PATIENCE);
+    await pressButton('Take a photo');
+    await waitUntil(() => picker.launchCameraAsync.mock.lastCall);
     screen.unmount();
 
     picker.getPendingResultAsync.mockResolvedValueOnce(selfie());
     launch('/');
-    await press('Use this photo');
+    await pressButton('Use this photo');
     expect(mockStartTryOn).toHaveBeenCalledWith(expect.objectContaining({ styleId: 'french-bob' }));
   });
 }

@@ -1,4 +1,5 @@
 import { serveTestSite } from '../support/site';
+import { seedHistory } from '../support/stored-history';
 import type { Scenes } from './scene';
 
 export default {
@@ -22,6 +23,14 @@ export default {
     await app.button('See all: Recent tries').waitFor();
   },
   'not-found': (app) => app.open('/no-such-page'),
+  async crash(app) {
+    await seedHistory(app, [{}]);
+    await app.open('/');
+    // History calls this method while it renders.
+    await app.page.evaluate('Date.prototype.toDateString = undefined');
+    await app.page.getByRole('tab', { name: 'History' }).click();
+    await app.button('Go to Home').waitFor();
+  },
   async 'no-backend'(app) {
     const site = await serveTestSite();
     app.page.once('close', site.close);

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import type { Browser, BrowserContextOptions } from '@playwright/test';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const ON_A_MAC = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
@@ -20,3 +21,11 @@ export function launchOptions() {
 }
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: 'en-GB' };
+
+/** Creates a phone-sized context with empty storage, for scripts that tsx runs. */
+export async function createPhoneContext(browser: Browser, options: BrowserContextOptions = {}) {
+  const context = await browser.newContext({ ...PHONE, ...options });
+  // tsx wraps named functions in a __name helper, which functions evaluated in the page then call.
+  await context.addInitScript('globalThis.__name = (target) => target');
+  return context;
+}

@@ -60,6 +60,17 @@ export const DRAWN = {
       .toBuffer(),
 };
 
+/** The sample portrait with sensor noise added, so that its JPEG has the byte size of a real photo. */
+export function createGrainyPortrait() {
+  const noise = { type: 'gaussian', mean: 128, sigma: 24 } as const;
+  const grain = { create: { width: 768, height: 1024, channels: 3, background: 'grey', noise } } as const;
+  return sharp(SELFIE)
+    .resize(768, 1024)
+    .composite([{ input: grain, blend: 'overlay' }])
+    .jpeg({ quality: 92 })
+    .toBuffer();
+}
+
 /** The mean difference of two pictures, from 0 to 255, at a size where compression no longer shows. */
 export async function differenceOf(first: Buffer | string, second: Buffer | string): Promise<number> {
   const small = (picture: Buffer | string) =>

@@ -1,7 +1,7 @@
 import { chromium, type BrowserContextOptions } from '@playwright/test';
 import { startStack, type StackOptions } from '../../dev/stack';
 import { App } from './app';
-import { launchOptions, PHONE } from './browser';
+import { createPhoneContext, launchOptions } from './browser';
 import { exportTestSite, serveTestSite, TEST_PORT } from './site';
 
 /** The export, a stack and a browser, for scripts that run outside Playwright's runner. */
@@ -21,9 +21,7 @@ export async function startWorld(options: StackOptions = {}) {
     site,
     /** A phone with nothing stored. Close it with `app.page.context().close()`. */
     async newApp(context: BrowserContextOptions = {}) {
-      const phone = await browser.newContext({ ...PHONE, baseURL: site.url, ...context });
-      // tsx wraps named functions in a helper, which functions sent to the page then need.
-      await phone.addInitScript('globalThis.__name = (target) => target');
+      const phone = await createPhoneContext(browser, { baseURL: site.url, ...context });
       return new App(await phone.newPage());
     },
     close: () => Promise.all([browser.close(), site.close(), stack.close()]),

@@ -5,7 +5,7 @@ import type { Evidence } from './skin';
 
 const SEARCH_RADIUS_CM = 6;
 /** The log-likelihood ratio by which a pixel must resemble the hair more than the backdrop. */
-const MIN_LOG_RATIO = 2;
+const MIN_LOG_RATIO = 4;
 
 /** The person mask can miss part of long hair on a busy backdrop. Adds what adjoins `hair` and looks like it. */
 export function addMissedHair({ view, look, person }: Evidence, hair: Plane): Plane {
@@ -22,7 +22,7 @@ export function addMissedHair({ view, look, person }: Evidence, hair: Plane): Pl
   const backdropLikeness = resemblance(look, backdrop, candidates, 8);
   const votes = planeOf(
     view,
-    (i) => +(hairLikeness[i] > Math.max(UNFAMILIAR, backdropLikeness[i] + MIN_LOG_RATIO)),
+    (i) => +(hairLikeness[i] > Math.max(UNFAMILIAR + 2, backdropLikeness[i] + MIN_LOG_RATIO)),
   );
   const smoothed = blur(votes, view, 0.2 * view.perCm);
   return connectedTo(

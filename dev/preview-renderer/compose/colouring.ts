@@ -7,14 +7,14 @@ import { luma, toDisplay, toLinear } from '../raster/colour';
 import { planeOf, rgbOf, type Plane, type Rgb } from '../raster/plane';
 
 /** Hair shades itself, so on a head it is darker, warmer and a little duller than its swatch. */
-const WORN = { depth: 0.5, saturation: 0.9 };
+const WORN = { depth: 0.5, saturation: 0.84 };
 /** Log gains of red, green and blue for light that has bounced off skin. */
 const WARMTH = [0.05, -0.05, -0.14];
 /** How strongly hair follows the left-to-right gradient of light on the face. */
 const SIDE_LIGHT_GAIN = 0.8;
 
 /** The tone of a swatch (#rrggbb) under the photo's light, or without one the person's own. */
-export function wantedTone(look: PhotoLook, swatch?: string): HairTone {
+export function selectTone(look: PhotoLook, swatch?: string): HairTone {
   if (!swatch) return look.ownHair.tone;
   const bytes = Buffer.from(swatch.slice(1), 'hex');
   const dye = rgbOf((c) => toLinear(bytes[c] / 255));
@@ -32,10 +32,11 @@ export function formatHex(linear: Rgb): string {
 /** 0 for black hair, 1 for blond and white. */
 export const palenessOf = (tone: HairTone): number => ramp(0.1, 0.45, Math.sqrt(luma(...bodyColour(tone))));
 
-/** In display values. */
-export function rootColour(tone: HairTone, { saturation }: PhotoLook): Rgb {
-  const body = bodyColour(tone);
-  return rgbOf((c) => toDisplay(0.58 * mix(luma(...body), body[c] * Math.exp(1.5 * WARMTH[c]), saturation)));
+/** In display values. Under a dye, the roots show mostly the natural colour. */
+export function getRootColour(tone: HairTone, { saturation, ownHair }: PhotoLook): Rgb {
+  const [worn, natural] = [tone, ownHair.tone].map(bodyColour);
+  const root = rgbOf((c) => mix(worn[c], Math.min(worn[c], natural[c]), 0.7));
+  return rgbOf((c) => toDisplay(0.58 * mix(luma(...root), root[c] * Math.exp(1.5 * WARMTH[c]), saturation)));
 }
 
 /**
@@ -56,7 +57,9 @@ export function colourDrift({ survey, look, plate }: PhotoAnalysis, target: View
     const faceShadow = 0.55 * ramp(2, 0.2, fromFace[i]) * ramp(-0.8, 0, fromFace[i]) * ramp(3, -2, v[i]);
     // The engine lights from above, and most portraits are lit from the front.
     const crownShadow = 0.4 * ramp(4, 11, v[i]);
-    return 0.12 + sideLight - faceShadow - crownShadow;
+    const falloff = 0.3 * ramp(-8, -22, v[i]);
+    const unevenness = 0.3 * noise3(u[i] / 3, v[i] / 4.5, 0, 6);
+    return 0.1 + sideLight + unevenness - faceShadow - crownShadow - falloff;
   });
   return drift.map((own, c) => {
     const gains = planeOf(view, (i) => {

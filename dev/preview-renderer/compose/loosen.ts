@@ -1,6 +1,7 @@
 /** Hair fresh from a recipe is perfectly regular, and reads as a wig. This perturbs it at four scales. */
 import type { Groom, Recipe } from '../../../art/hair';
 import { hash, length3, mix, noise1, ramp } from '../../../art/scene/maths';
+import { isBraided, isCurled } from './style-traits';
 
 /** Neighbours in a groom are neighbours on the head, so a few in a row can stray together. */
 const STRANDS_PER_TUFT = 4;
@@ -23,17 +24,14 @@ function sampleNoise(position: number): number {
 }
 
 /** A factor on every amplitude. Braids lose their pattern when their strands move. */
-function getLooseness({ sections, shine = 0.5 }: Recipe): number {
-  const isBraided = sections.some(({ worn }) => worn === 'roped' || worn === 'cornrowed');
-  return isBraided ? 0.15 : mix(1.2, 0.6, shine);
+function getLooseness(recipe: Recipe): number {
+  return isBraided(recipe) ? 0.15 : mix(1.2, 0.6, recipe.shine ?? 0.5);
 }
 
 /** Displaces the strands in place. */
 export function loosenStrands({ points, starts, widths }: Groom, recipe: Recipe): void {
   const looseness = getLooseness(recipe);
-  const frizzShare = recipe.sections.some((section) => 'curl' in section || section.worn === 'pinned')
-    ? CURL_FRIZZ.share
-    : 0;
+  const frizzShare = isCurled(recipe) ? CURL_FRIZZ.share : 0;
   for (let strand = 0; strand < widths.length; strand++) {
     let p = starts[strand] * 3;
     let x = points[p];

@@ -9,8 +9,9 @@ import { formatHex, palenessOf } from './colouring';
 
 /** The engine fills the shadows of pale hair with scattered light, so it is rendered no paler than this and graded up. */
 const MAX_RENDER_LUMINANCE = 0.14;
-/** The luminance of the darkest lowlight, relative to the base colour. */
-const LOWLIGHT_RATIO = 0.08;
+/** The rendered colours, relative to that luminance. Their hues differ so that saturation varies from lock to lock. */
+const BASE_TINT = [1.55, 0.85, 0.3];
+const LOWLIGHT_TINT = [0.1, 0.1, 0.16];
 const ROOT_LENGTH_CM = 5;
 
 /** 1 for neutral hair of middling brightness, which is a mixture of white and dark strands. */
@@ -35,7 +36,7 @@ function computeLowlightShares(
     const rootZ = points[starts[strand] * 3 + 2];
     const rootDarkening = scalpDistance(rootX, rootY, rootZ) < 0.4 ? maxRootDarkening : 0;
     const streak = noise3(0.6 * rootX, 0.6 * rootY, 0.6 * rootZ, 8) + 0.5 * (hash(strand, 17) - 0.5);
-    const streakGain = 1 - mix(0.3, 0.5, paleness) * ramp(-0.2, 0.5, streak);
+    const streakGain = 1 - mix(0.45, 0.6, paleness) * ramp(-0.2, 0.5, streak);
     const strandGain = hash(strand, 20) < 0.4 ? 1 - 0.85 * greyness : 1;
     for (let point = starts[strand]; point < starts[strand + 1]; point++) {
       const x = points[point * 3];
@@ -51,18 +52,18 @@ function computeLowlightShares(
   return shares;
 }
 
-/** Sets the colours that the engine renders. Only their luminance reaches the result. */
+/** Sets the colours that the engine renders. Only their luminance and relative saturation reach the result. */
 export function applyLowlights(groom: Groom, tone: HairTone, naturalTone: HairTone): Groom {
   const body = bodyColour(tone);
-  const gain = Math.min(1, MAX_RENDER_LUMINANCE / luma(...body));
+  const luminance = Math.min(luma(...body), MAX_RENDER_LUMINANCE);
   // Bleached hair shows its natural colour at the roots.
   const bleaching = ramp(1.2, 4, luma(...body) / luma(...bodyColour(naturalTone)));
   const rootDarkening = mix(0.6 * palenessOf(tone), 0.97, bleaching);
   return {
     ...groom,
-    colour: formatHex(rgbOf((c) => body[c] * gain)),
+    colour: formatHex(rgbOf((c) => luminance * BASE_TINT[c])),
     accent: {
-      colour: formatHex(rgbOf((c) => body[c] * gain * LOWLIGHT_RATIO)),
+      colour: formatHex(rgbOf((c) => luminance * LOWLIGHT_TINT[c])),
       shares: computeLowlightShares(groom, tone, rootDarkening),
     },
   };

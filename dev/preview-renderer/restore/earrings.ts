@@ -4,20 +4,26 @@ import { edgeAt } from '../analyse/head-fit';
 import type { Survey } from '../analyse/survey';
 import { areaOf, carry, paintView, pointsIn, viewOf } from '../analyse/view';
 import { blur, connectedTo } from '../raster/filters';
-import { planeOf, type Picture } from '../raster/plane';
+import { pixelsIn, planeOf, quantileAt, weightedMean, type Picture, type Plane } from '../raster/plane';
 import { boundsOf } from '../raster/polygon';
 
 /** In square cm. Anything larger beside a lobe is a collar, or backdrop seen through the hair. */
 const LARGEST_EARRING = 5;
 
+/** A collar tip or a lobe can also stand out from dark hair. An earring was removed with the hair, and it glints. */
+function isRemovedEarring({ view, look: { brightness }, skinness, oldHair }: Survey, mask: Plane): boolean {
+  if (areaOf(view, mask) > LARGEST_EARRING || weightedMean(oldHair, mask) < 0.5) return false;
+  return quantileAt(brightness, pixelsIn(mask), 1) > quantileAt(brightness, pixelsIn(skinness, 500), 0.4);
+}
+
 /** Puts back an earring that hung among the old hair, and was removed with it. */
-export function restoreEarring(plate: Picture, { photo, view, fit, face, trinkets }: Survey, ear: Ear): void {
+export function restoreEarring(plate: Picture, survey: Survey, ear: Ear): void {
+  const { photo, view, fit, face, trinkets } = survey;
   const level = ear.bottom + 0.4;
   const lobe = edgeAt(face.outline, ear.side, level) + 0.4 * ear.side;
-  const byLobe = planeOf(view, (i) => +(length2(view.u[i] - lobe, view.v[i] - level) < 1.4));
+  const byLobe = planeOf(view, (i) => +(length2(view.u[i] - lobe, view.v[i] - level) < 1.2));
   const earring = connectedTo(trinkets, byLobe, view);
-  const area = areaOf(view, earring);
-  if (area === 0 || area > LARGEST_EARRING) return;
+  if (!isRemovedEarring(survey, earring)) return;
   const points = pointsIn(view, earring);
   const source = viewOf(photo, fit.camera, Infinity, points, 0.3);
   const cover = carry(blur(earring, view, 1), view, source).map((share) => ramp(0.45, 0.75, share));

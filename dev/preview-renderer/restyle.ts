@@ -54,21 +54,11 @@ export function restyle(analysis: PhotoAnalysis, recipe: Recipe, swatch?: string
   addStrays(placed, target);
   const hair = matchFocus(placed, target, look);
   const { logLight, gaps } = gradeHair(hair, target, tone, recipe);
-  featherHairline(hair.alpha, gaps, target, survey);
-  const graded = {
-    ...hair,
-    logLight,
-    tone,
-    drift: colourDrift(analysis, target, swatch !== undefined),
-  };
-  paintUnderlay(
-    target,
-    survey.view,
-    underlayFor(analysis, stage, lit.shade, ears),
-    hair.alpha,
-    getRootColour(tone, look),
-  );
-  blendHair(target, graded, look);
+  const underlay = underlayFor(analysis, stage, lit.shade, ears);
+  featherHairline(hair.alpha, gaps, target, survey, underlay);
+  paintUnderlay(target, survey.view, underlay, hair.alpha, getRootColour(tone, look));
+  const drift = colourDrift(analysis, target, swatch !== undefined);
+  blendHair(target, { ...hair, logLight, tone, drift }, look);
   pasteView(picture, target);
 
   for (const arm of plate.arms) {

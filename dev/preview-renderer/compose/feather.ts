@@ -6,17 +6,24 @@ import { carry, fromShapes, shapesIn, type View } from '../analyse/view';
 import { blur, distanceTo } from '../raster/filters';
 import { planeOf, type Plane } from '../raster/plane';
 import { convexHull } from '../raster/polygon';
+import type { Underlay } from './shadows';
 
 const FEATHER_WIDTH_CM = 1.2;
 /** The opacity lost at the very edge: on average, and in addition for each unit of `gaps`. */
 const TRANSPARENCY = { mean: 0.3, perGap: 0.6 };
 
 /** Reduces `alpha` in place. `gaps` is positive between strands and negative on them, with a spread of about 1. */
-export function featherHairline(alpha: Plane, gaps: Plane, target: View, { view, head, fit }: Survey): void {
+export function featherHairline(
+  alpha: Plane,
+  gaps: Plane,
+  target: View,
+  { view, head, fit }: Survey,
+  { roots }: Underlay,
+): void {
   const headDistance = fromShapes(view, ...head);
-  // The blur closes a parting, which would otherwise be widened.
   const coverage = blur(carry(alpha, target, view), view, 0.25 * view.perCm);
-  const bareSkin = planeOf(view, (i) => +(headDistance[i] < -0.2 && coverage[i] < 0.28));
+  // A parting or a clipped scalp shows skin too, but it has roots and is no edge.
+  const bareSkin = planeOf(view, (i) => +(headDistance[i] < -0.2 && coverage[i] < 0.28 && roots[i] < 0.4));
   const skinDistance = blur(distanceTo(bareSkin, view), view, 1);
   const coarseWeights = planeOf(
     view,

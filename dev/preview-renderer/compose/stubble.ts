@@ -7,9 +7,11 @@ const MAX_STUBBLE_POINT_COUNT = 3;
 /** In cm. Wider short strands are the undercoat, which must stay opaque. */
 const MAX_STUBBLE_WIDTH = 0.05;
 const COPY_COUNT = 3;
+/** More than 1 / COPY_COUNT, because the copies overlap. */
+const COPY_WIDTH_RATIO = 0.42;
 const SCATTER_CM = 0.13;
 
-/** Replaces each very short strand with several thinner ones of the same total coverage. */
+/** Replaces each very short strand with several thinner ones of about the same total coverage. */
 export function subdivideStubble(groom: Groom): Groom {
   const { points, starts, widths, tones } = groom;
   const writer = new StrandWriter();
@@ -24,7 +26,11 @@ export function subdivideStubble(groom: Groom): Groom {
       const [dx, dy, dz] = copy === 0 ? [0, 0, 0] : scale(flatten(jiggle(random), normal), SCATTER_CM);
       for (let offset = start; offset < end; offset += 3)
         writer.point(points[offset] + dx, points[offset + 1] + dy, points[offset + 2] + dz);
-      writer.endStrand(widths[strand] / copyCount, tones[strand * 2], tones[strand * 2 + 1]);
+      writer.endStrand(
+        widths[strand] * (isStubble ? COPY_WIDTH_RATIO : 1),
+        tones[strand * 2],
+        tones[strand * 2 + 1],
+      );
     }
   }
   return { ...groom, ...writer.finish() };

@@ -23,28 +23,29 @@ interface Mark {
   yaw: number;
 }
 
-export const COVER_SIZE = { width: 840, height: 560 };
+export const COVER_SIZE = { width: 1020, height: 680 };
 const COVER_BYTES = 29_000;
 
 export const COVERS: Record<Category, Cover> = {
-  classic: { wall: 'sand', motif: 'window', styles: ['ivy-league', 'blunt-bob'] },
-  impression: { wall: 'sky', motif: 'blinds', styles: ['comma-hair', 'side-swept-pixie'] },
-  date: { wall: 'blush', motif: 'hearts', styles: ['soft-centre-part', 'butterfly-cut'] },
-  retro: { wall: 'peach', motif: 'rainbow', styles: ['pompadour', 'flapper-bob', 'afro'] },
-  ageGroup: { wall: 'sage', motif: 'target', styles: ['curly-top-fade', 'feathered-crop', 'digital-perm'] },
-  individual: { wall: 'lilac', motif: 'slashes', styles: ['mohawk', 'jellyfish-cut'] },
-  fun: { wall: 'butter', motif: 'confetti', styles: ['space-buns', 'afro-puffs'] },
+  classic: { wall: 'sand', motif: 'proscenium', styles: ['blunt-bob', 'classic-side-part'] },
+  impression: { wall: 'sky', motif: 'blinds', styles: ['tapered-coils', 'ivy-league'] },
+  date: { wall: 'blush', motif: 'hearts', styles: ['french-bob', 'soft-centre-part'] },
+  retro: { wall: 'peach', motif: 'rainbow', styles: ['flapper-bob', 'pompadour', 'afro'] },
+  ageGroup: { wall: 'sage', motif: 'target', styles: ['natural-mash', 'teeny-afro', 'curtain-bangs'] },
+  individual: { wall: 'lilac', motif: 'slashes', styles: ['jellyfish-cut', 'mohawk'] },
+  fun: { wall: 'butter', motif: 'confetti', styles: ['space-buns', 'hair-bow'] },
   creative: { wall: 'aqua', motif: 'sparkles', styles: ['heart-updo', 'cat-ears', 'soft-serve'] },
 };
 
+/** The left head is the lower one, which leaves the top left corner to the title. */
 const PAIR: Mark[] = [
-  { centreX: 468, centreY: 236, pixelsPerCm: 10.8, yaw: 14 },
-  { centreX: 678, centreY: 278, pixelsPerCm: 11.2, yaw: -14 },
+  { centreX: 572, centreY: 356, pixelsPerCm: 13.6, yaw: 10 },
+  { centreX: 836, centreY: 284, pixelsPerCm: 13.2, yaw: -18 },
 ];
 const TRIO: Mark[] = [
-  { centreX: 440, centreY: 214, pixelsPerCm: 8.4, yaw: 12 },
-  { centreX: 572, centreY: 336, pixelsPerCm: 9.2, yaw: -8 },
-  { centreX: 708, centreY: 214, pixelsPerCm: 8.4, yaw: -14 },
+  { centreX: 560, centreY: 270, pixelsPerCm: 10.2, yaw: 12 },
+  { centreX: 708, centreY: 450, pixelsPerCm: 10.4, yaw: -6 },
+  { centreX: 858, centreY: 270, pixelsPerCm: 10.2, yaw: -12 },
 ];
 
 function drawOnMark(styleId: string, mark: Mark): Layer {

@@ -2,8 +2,8 @@ import type { Sharp } from 'sharp';
 
 const BEST_QUALITY = 76;
 /** Below this, strands turn to smears. */
-const WORST_QUALITY = 52;
-const QUALITY_STEP = 6;
+const WORST_QUALITY = 46;
+const QUALITY_STEP = 5;
 
 /**
  * Encodes pictures as WebP, at the best quality at which they weigh at most `target` bytes together.

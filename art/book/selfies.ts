@@ -3,6 +3,7 @@ import { DYE, HAIR } from '../casting/colouring';
 import { SAMPLES, WELCOME_BEFORE } from '../casting/everyday';
 import { MAKE_UP } from '../casting/make-up';
 import { subjectOf, type Role } from '../casting/sitting';
+import { growHair, type Recipe } from '../hair';
 import { RECIPES } from '../recipes';
 import type { Camera } from '../scene/camera';
 import { onBackdrop } from '../studio/backdrop';
@@ -17,14 +18,15 @@ const WELCOME_CAMERA: Camera = {
   width: 720,
   height: 960,
   centreX: 366,
-  centreY: 350,
+  centreY: 335,
   pixelsPerCm: 22.5,
 };
+const WELCOME_AFTER: Recipe = { ...RECIPES['french-bob'], colour: HAIR.auburn };
 const WELCOME_ROLE: Role = {
   person: 'beautySpot',
   smile: 'parted',
   makeUp: MAKE_UP.peach,
-  top: { cut: 'scoop', colour: DYE.white },
+  top: { cut: 'scoop', colour: DYE.teal },
   necklace: 'pendant',
 };
 
@@ -41,11 +43,11 @@ const SAMPLE_CAMERA: Camera = {
 };
 
 export async function writeWelcomePair(): Promise<void> {
-  const pictures = [WELCOME_BEFORE, { ...RECIPES['french-bob'], colour: HAIR.copper }].map((recipe) =>
-    onBackdrop(drawSubject(subjectOf(WELCOME_ROLE, recipe), WELCOME_CAMERA), {
-      wall: 'coral',
-      motif: 'halo',
-    }),
+  const beforeSubject = subjectOf(WELCOME_ROLE, WELCOME_BEFORE);
+  // Both pictures share one model, because a try-on changes nothing but the hair.
+  const afterSubject = { ...beforeSubject, groom: growHair(WELCOME_AFTER) };
+  const pictures = [beforeSubject, afterSubject].map((subject) =>
+    onBackdrop(drawSubject(subject, WELCOME_CAMERA), { wall: 'coral', motif: 'halo' }),
   );
   const [before, after] = await encodeNear(WELCOME_BYTES, await Promise.all(pictures));
   await save(projectFile('assets/welcome/before.webp'), before);

@@ -12,7 +12,7 @@ import { save, styleFile } from './files';
 import { VIEW_WIDTHS, VIEWS } from './views';
 
 /** What one style's three pictures should weigh. */
-export const STYLE_BYTES = 60_000;
+const STYLE_BYTES = 54_000;
 
 /** In the order of `VIEWS`. The side view stops short of a full profile, which keeps a little of the face. */
 export function shotsOf(yaw: number): Shot[] {

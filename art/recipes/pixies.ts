@@ -3,7 +3,7 @@ import type { Recipe } from '../hair/recipe';
 
 export const PIXIES: Record<string, Recipe> = {
   'side-swept-pixie': {
-    colour: '#d2b98f',
+    colour: '#d0b090',
     shine: 0.55,
     highlights: 0.5,
     balayage: 0.6,

@@ -1,6 +1,6 @@
 /** Crests, spikes and shapes made of hair, for fun. */
 import type { Recipe } from '../hair/recipe';
-import { BLUNT_FRINGE, SEE_THROUGH_FRINGE, TENDRILS } from './parts';
+import { BLUNT_FRINGE, TENDRILS } from './parts';
 
 export const SCULPTED: Record<string, Recipe> = {
   mohawk: {
@@ -22,7 +22,7 @@ export const SCULPTED: Record<string, Recipe> = {
         locks: { size: 1.7, definition: 0.5 },
         tousle: 0.25,
       },
-      { zone: 'rest', worn: 'cropped', length: 0.25, fade: { skin: -12, full: 7 } },
+      { zone: 'rest', worn: 'cropped', length: 0.12, fade: { skin: -12, full: 7 } },
     ],
   },
   'liberty-spikes': {
@@ -71,7 +71,7 @@ export const SCULPTED: Record<string, Recipe> = {
     ties: [{ shape: 'ear', at: { around: 76, up: 54 }, pair: true, dyed: true, width: 7.8, height: 8 }],
   },
   'bunny-ears': {
-    colour: '#dcc7a8',
+    colour: '#ddbfa6',
     accent: { colour: '#ec9fb0' },
     shine: 0.55,
     highlights: 0.3,
@@ -95,11 +95,11 @@ export const SCULPTED: Record<string, Recipe> = {
   'heart-updo': {
     colour: '#a3303f',
     shine: 0.75,
-    sections: [SEE_THROUGH_FRINGE, TENDRILS, { zone: 'rest', worn: 'gathered', volume: 1.1 }],
-    ties: [{ shape: 'heart', at: { around: 180, up: 86 }, width: 14, height: 12 }],
+    sections: [TENDRILS, { zone: 'rest', worn: 'gathered', volume: 1 }],
+    ties: [{ shape: 'heart', at: { around: 180, up: 86 }, width: 15.5, height: 12 }],
   },
   'hair-bow': {
-    colour: '#d8bc86',
+    colour: '#d2ab82',
     shine: 0.8,
     highlights: 0.35,
     balayage: 0.25,
@@ -107,8 +107,8 @@ export const SCULPTED: Record<string, Recipe> = {
     ties: [{ shape: 'bow', at: { around: 0, up: 84 }, width: 21, height: 9 }],
   },
   'unicorn-horn': {
-    colour: '#c5a8dc',
-    accent: { colour: '#8fd3dc', below: -12 },
+    colour: '#ab8acb',
+    accent: { colour: '#74bfd0', below: -9 },
     shine: 0.65,
     highlights: 0.35,
     parting: 0,
@@ -121,19 +121,20 @@ export const SCULPTED: Record<string, Recipe> = {
         rootLift: 0.6,
         flare: 0.06,
         overShoulders: 0.6,
-        cutLine: -30,
+        cutLine: -27,
         layers: 5,
         choppy: 2,
         feather: 2.5,
         locks: { size: 2.2, definition: 0.55 },
         tousle: 0.5,
+        frizz: 0.06,
         wave: { length: 11, swing: 0.9, depth: 0.8, scatter: 0.35, from: 'eye' },
       },
     ],
-    ties: [{ shape: 'horn', at: { around: 0, up: 52 }, width: 5.8, height: 15 }],
+    ties: [{ shape: 'horn', at: { around: 0, up: 52 }, width: 5.8, height: 13.5 }],
   },
   'soft-serve': {
-    colour: '#e3cfa9',
+    colour: '#e6c9ab',
     accent: { colour: '#e295a6' },
     shine: 0.65,
     highlights: 0.4,

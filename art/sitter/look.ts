@@ -16,6 +16,7 @@ export interface MakeUp {
 
 export type Print =
   | 'stripes'
+  | 'diagonals'
   | 'bands'
   | 'pinstripes'
   | 'dots'

@@ -13,7 +13,9 @@ import { landOn } from './maths/fields';
 import { buildSitter } from './model';
 import { browColour } from './paint/palette';
 import { drawSitter } from './render/draw';
+import { sculptBody } from './sculpt/body';
 import { sculptFigure } from './sculpt/figure';
+import { roundCollar } from './wardrobe/shirts';
 
 const SITTERS = Object.values(SITTINGS).map((sitting) => ({ ...PEOPLE[sitting.person], ...sitting }));
 const aboveScalp = (direction, height) =>
@@ -54,6 +56,28 @@ describe('every sitter', () => {
         );
       }
     }
+  });
+});
+
+describe('sculptFigure', () => {
+  for (const personId of ['gamine', 'burly']) {
+    it(`joins the skull of ${personId} to the neck without a ridge`, () => {
+      const { skin } = sculptFigure({ ...PEOPLE[personId], smile: 'calm' }, { earsCovered: false });
+      const getNapeZ = (y) => landOn(skin, [0, y, -15], [0, 0, 1], 0)[2];
+      for (let y = -13; y < -8; y += 0.25) {
+        const secondDifference = getNapeZ(y - 0.25) - 2 * getNapeZ(y) + getNapeZ(y + 0.25);
+        assert.ok(Math.abs(secondDifference) < 0.03, `secondDifference is ${secondDifference} at y = ${y}`);
+      }
+    });
+  }
+});
+
+describe('roundCollar', () => {
+  it('puts no collar on the neck below the ear', () => {
+    const body = sculptBody(PEOPLE.hearty);
+    const [, collar] = roundCollar({ cut: 'roundCollar', colour: '#ffffff' }, body).parts;
+    const belowEar = landOn(collar.surface, [15, -9.5, -2.5], [-1, 0, 0], 0);
+    assert.ok(collar.cut(...belowEar) < 0);
   });
 });
 

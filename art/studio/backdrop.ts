@@ -23,6 +23,7 @@ const WALLS = {
   lilac: '#dbcaec',
   mauve: '#dfc6d5',
   stone: '#dad6cf',
+  ivory: '#eae5de',
 } satisfies Record<string, Hex>;
 
 export type Wall = keyof typeof WALLS;

@@ -72,7 +72,7 @@ export const MOTIFS = {
     ),
   target: ({ light }) => repeat(9, (i) => line(circle(70 + 46 * i), light, 23)),
   rainbow: () =>
-    ['#fbe9c0', '#f5c765', '#ee9f55', '#d9774d']
+    ['#fcf0d6', '#f9dc9c', '#f5bd85', '#e89c78']
       .map((colour, i) => line(archway(98 + 21 * i), colour, 21.5))
       .join(''),
   memphis: () => strewn(62, memphisShape),

@@ -53,7 +53,7 @@ export const FIFTY_PLUS = {
     skin: SKIN.rosy,
     iris: 'blue',
     shapes: { face: 'square', eyes: 'hooded', brows: 'straight', nose: 'rounded', lips: 'fine' },
-    proportions: { eyeSize: -0.3, noseLength: -0.3, ears: 0.5 },
+    proportions: { noseLength: -0.3, ears: 0.5 },
   },
   veteran: {
     age: 60,

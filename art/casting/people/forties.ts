@@ -9,7 +9,7 @@ export const FORTIES = {
     skin: SKIN.rosy,
     iris: 'blue',
     shapes: { face: 'long', eyes: 'round', brows: 'arched', nose: 'snub', lips: 'wide' },
-    proportions: { eyeSize: 0.7, browLift: 0.9, mouthWidth: 0.3 },
+    proportions: { eyeSize: 0.1, browLift: 0.6, mouthWidth: 0.3 },
   },
   diva: {
     age: 44,
@@ -44,8 +44,8 @@ export const FORTIES = {
     weight: -0.5,
     skin: SKIN.beige,
     iris: 'hazel',
-    shapes: { face: 'angular', eyes: 'deepSet', brows: 'soft', nose: 'straight', lips: 'wide' },
-    proportions: { eyeSize: 0.3, chinLength: -0.3, eyeGap: 0.1 },
+    shapes: { face: 'angular', eyes: 'deepSet', brows: 'soft', nose: 'straight', lips: 'plump' },
+    proportions: { eyeSize: 0.5, chinLength: -0.3, eyeGap: 0.1 },
   },
   leadingMan: {
     age: 46,
@@ -53,8 +53,8 @@ export const FORTIES = {
     weight: 0.1,
     skin: SKIN.beige,
     iris: 'grey',
-    shapes: { face: 'square', eyes: 'hooded', brows: 'angled', nose: 'straight', lips: 'fine' },
-    proportions: { ears: 0.9, chinLength: 0.3, browLift: 0.2 },
+    shapes: { face: 'square', eyes: 'hooded', brows: 'angled', nose: 'straight', lips: 'wide' },
+    proportions: { ears: 0.2, eyeSize: 0.2, browLift: 0.2 },
   },
   scholar: {
     age: 45,

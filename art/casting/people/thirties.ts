@@ -28,8 +28,8 @@ export const THIRTIES = {
     weight: -0.3,
     skin: SKIN.beige,
     iris: 'grey',
-    shapes: { face: 'square', eyes: 'hooded', brows: 'soft', nose: 'straight', lips: 'wide' },
-    proportions: { mouthWidth: 0.7, chinLength: 0.4, eyeGap: 0.2 },
+    shapes: { face: 'angular', eyes: 'almond', brows: 'soft', nose: 'straight', lips: 'wide' },
+    proportions: { mouthWidth: 0.3, eyeSize: 0.3, eyeGap: 0.2 },
     mark: 'freckles',
   },
   poised: {
@@ -39,7 +39,7 @@ export const THIRTIES = {
     skin: SKIN.ivory,
     iris: 'black',
     shapes: { face: 'diamond', eyes: 'monolid', brows: 'straight', nose: 'lowBridged', lips: 'bow' },
-    proportions: { eyeGap: 0.5, noseLength: 0.4, browLift: 0.5 },
+    proportions: { eyeGap: 0.5, noseLength: 0.4, browLift: 0.2, eyeSize: 0.4 },
   },
   serene: {
     age: 36,
@@ -99,11 +99,11 @@ export const THIRTIES = {
   rugged: {
     age: 36,
     build: 1,
-    weight: 0.5,
+    weight: 0.3,
     skin: SKIN.rosy,
     iris: 'grey',
     shapes: { face: 'broad', eyes: 'deepSet', brows: 'straight', nose: 'rounded', lips: 'wide' },
-    proportions: { eyeSize: -0.4, noseLength: -0.2, ears: 0.4 },
+    proportions: { noseLength: -0.2, ears: 0.4 },
   },
   beaming: {
     age: 33,

@@ -51,11 +51,10 @@ export const TWENTIES = {
   beautySpot: {
     age: 26,
     build: 0,
-    weight: 0.2,
     skin: SKIN.olive,
     iris: 'amber',
-    shapes: { face: 'oval', eyes: 'upturned', brows: 'angled', nose: 'straight', lips: 'plump' },
-    proportions: { mouthWidth: 0.4, eyeSize: 0.2, browLift: 0.2 },
+    shapes: { face: 'oval', eyes: 'almond', brows: 'soft', nose: 'straight', lips: 'plump' },
+    proportions: { mouthWidth: 0.4, eyeSize: 0.6, browLift: 0.2 },
     mark: 'mole',
   },
   appleCheeked: {

@@ -10,7 +10,6 @@ export const EARLY_DECADES: Record<string, Sitting> = {
     top: { cut: 'vee', colour: DYE.emerald, weave: 'satin', print: 'scallops', ink: DYE.gold },
     makeUp: MAKE_UP.jazzAge,
     necklace: 'ropes',
-    earrings: 'drops',
     set: { yaw: -16, wall: 'aqua' },
   },
   'flapper-bob': {
@@ -94,7 +93,7 @@ export const EARLY_DECADES: Record<string, Sitting> = {
     person: 'sergeant',
     smile: 'warm',
     top: { cut: 'buttonedShirt', colour: DYE.white },
-    neckwear: { kind: 'tie', colour: DYE.navy, print: 'stripes' },
+    neckwear: { kind: 'tie', colour: DYE.navy, print: 'diagonals' },
     glasses: { frame: 'browline', colour: DYE.black },
     set: { yaw: -16, wall: 'butter' },
   },
@@ -125,11 +124,10 @@ export const EARLY_DECADES: Record<string, Sitting> = {
   },
   'bouffant-flip': {
     person: 'regal',
-    hair: HAIR.black,
     smile: 'parted',
     top: { cut: 'roundCollar', colour: DYE.yellow, collar: DYE.white },
     makeUp: MAKE_UP.soul,
-    ornament: { kind: 'headband', colour: DYE.yellow },
+    ornament: { kind: 'bow', colour: DYE.yellow, at: [8, 55] },
     set: { yaw: -10, wall: 'rose' },
   },
 };

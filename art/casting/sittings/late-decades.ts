@@ -10,7 +10,6 @@ export const LATE_DECADES: Record<string, Sitting> = {
     top: { cut: 'wideCollar', colour: DYE.teal, print: 'daisies', ink: DYE.yellow, collar: DYE.cream },
     makeUp: MAKE_UP.bronze,
     earrings: 'hoops',
-    necklace: 'pendant',
     set: { yaw: -12, wall: 'peach' },
   },
   'feathered-flicks': {
@@ -44,7 +43,6 @@ export const LATE_DECADES: Record<string, Sitting> = {
     top: { cut: 'crew', colour: DYE.black, print: 'shards', ink: DYE.yellow },
     coat: { cut: 'blazer', colour: DYE.fuchsia },
     makeUp: MAKE_UP.neon,
-    earrings: 'discs',
     set: { yaw: -8, wall: 'aqua' },
   },
   'hi-top-fade': {

@@ -16,7 +16,6 @@ export const LONG: Record<string, Sitting> = {
     smile: 'calm',
     top: { cut: 'crew', colour: DYE.black },
     makeUp: MAKE_UP.nude,
-    necklace: 'chain',
     set: { yaw: 10, wall: 'sage', motif: 'arch' },
   },
   'long-wolf': {
@@ -106,7 +105,6 @@ export const LONG: Record<string, Sitting> = {
     makeUp: MAKE_UP.rose,
     earrings: 'pearls',
     necklace: 'pearls',
-    glasses: { frame: 'catEye', colour: DYE.tobacco },
     set: { yaw: -30, wall: 'sage', motif: 'halo' },
   },
   'twin-braids': {

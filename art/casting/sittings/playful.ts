@@ -10,7 +10,7 @@ export const PLAYFUL: Record<string, Sitting> = {
     top: { cut: 'sailor', colour: DYE.white, collar: DYE.navy },
     makeUp: MAKE_UP.gloss,
     ornament: { kind: 'flower', colour: DYE.red },
-    set: { yaw: -8, wall: 'rose' },
+    set: { yaw: -25, wall: 'rose' },
   },
   mohawk: {
     person: 'soulful',
@@ -53,7 +53,7 @@ export const PLAYFUL: Record<string, Sitting> = {
     top: { cut: 'roundCollar', colour: DYE.violet, collar: DYE.white },
     makeUp: MAKE_UP.gloss,
     neckwear: { kind: 'choker', colour: DYE.pink },
-    set: { yaw: -8, wall: 'periwinkle' },
+    set: { yaw: -8, wall: 'peach' },
   },
   'heart-updo': {
     person: 'beautySpot',
@@ -76,9 +76,9 @@ export const PLAYFUL: Record<string, Sitting> = {
     person: 'radiant',
     smile: 'warm',
     top: { cut: 'scoop', colour: DYE.white, weave: 'satin' },
-    makeUp: MAKE_UP.frosted,
+    makeUp: MAKE_UP.berry,
     ornament: { kind: 'star', colour: DYE.yellow },
-    set: { yaw: -26, wall: 'lilac', motif: 'sparkles' },
+    set: { yaw: -20, wall: 'butter', motif: 'sparkles' },
   },
   'soft-serve': {
     person: 'hearty',
@@ -94,6 +94,6 @@ export const PLAYFUL: Record<string, Sitting> = {
     top: { cut: 'crew', colour: DYE.turquoise, print: 'daisies', collar: DYE.white },
     makeUp: MAKE_UP.gloss,
     ornament: { kind: 'bow', colour: DYE.pink },
-    set: { yaw: 8, wall: 'peach' },
+    set: { yaw: 8, wall: 'periwinkle' },
   },
 };

@@ -17,7 +17,7 @@ export const SHORT: Record<string, Sitting> = {
     smile: 'warm',
     top: { cut: 'openShirt', colour: DYE.navy },
     glasses: { frame: 'square', colour: DYE.charcoal },
-    set: { yaw: -22, wall: 'mint', motif: 'window' },
+    set: { yaw: -17, wall: 'mint', motif: 'window' },
   },
   'textured-crop': {
     person: 'chiselled',
@@ -38,7 +38,7 @@ export const SHORT: Record<string, Sitting> = {
     person: 'burly',
     smile: 'warm',
     top: { cut: 'crew', colour: DYE.forest, weave: 'knit' },
-    beard: 'goatee',
+    beard: 'short',
     set: { yaw: -16, wall: 'sand', motif: 'arch' },
   },
   'two-block': {
@@ -46,7 +46,7 @@ export const SHORT: Record<string, Sitting> = {
     smile: 'warm',
     top: { cut: 'buttonedShirt', colour: DYE.white },
     coat: { cut: 'blazer', colour: DYE.navy },
-    neckwear: { kind: 'tie', colour: DYE.wine, print: 'stripes' },
+    neckwear: { kind: 'tie', colour: DYE.wine, print: 'diagonals' },
     set: { yaw: -20, wall: 'sky', motif: 'window' },
   },
   'natural-mash': {
@@ -67,7 +67,7 @@ export const SHORT: Record<string, Sitting> = {
     person: 'redhead',
     smile: 'parted',
     top: { cut: 'crew', colour: DYE.cream, print: 'stripes', ink: DYE.forest },
-    earrings: 'rings',
+    makeUp: MAKE_UP.gloss,
     set: { yaw: 12, wall: 'sage', motif: 'halo' },
   },
   'feathered-crop': {
@@ -181,6 +181,7 @@ export const SHORT: Record<string, Sitting> = {
     coat: { cut: 'cardigan', colour: DYE.plum, weave: 'knit' },
     makeUp: MAKE_UP.rose,
     necklace: 'pearls',
+    glasses: { frame: 'catEye', colour: DYE.plum },
     set: { yaw: -14, wall: 'mint', motif: 'arch' },
   },
   'curly-bob': {

@@ -115,7 +115,9 @@ export class CoilWriter {
         heading,
         Math.min(0.4 + roughness, 0.85),
       );
-      this.core(along(surface, heading, -2.4), along(surface, heading, -TUFT_DEPTH), 0.13);
+      // A radial core is seen end-on at the centre of the mass and hides nothing, so each one is tilted.
+      const coreStart = keepClear(this.scatter(along(surface, heading, -2.6), 1.6), 0);
+      this.core(coreStart, along(surface, heading, -TUFT_DEPTH), 0.15);
     }
   }
 

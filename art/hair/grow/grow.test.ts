@@ -92,6 +92,29 @@ describe('growHair', () => {
   });
 });
 
+describe('a parting', () => {
+  /** The lowest root cover within 0.5 cm of the centre line, at this y and z on the scalp. */
+  const getMinimumCover = ({ roots }, y, z) =>
+    Math.min(...Array.from({ length: 21 }, (_, index) => roots(index / 20 - 0.5, y, z)));
+  const growBuns = (pair) =>
+    grow(CROP, {
+      parting: 0,
+      ties: [{ shape: 'bun', width: 5, height: 4, at: { around: 90, up: 45 }, pair }],
+    });
+
+  it('shows the skin in cropped hair', () => {
+    assert.ok(getMinimumCover(grow(CROP, { parting: 0 }), 9.2, 0) < 0.5);
+  });
+
+  it('continues down the back of the head between paired ties', () => {
+    assert.ok(getMinimumCover(growBuns(true), 0, -9.5) < 0.5);
+  });
+
+  it('stops at the crown with a single tie', () => {
+    assert.ok(getMinimumCover(growBuns(false), 0, -9.5) > 0.9);
+  });
+});
+
 describe('an accent colour', () => {
   it('takes a dyed crest and leaves the stubble natural', () => {
     const strands = strandsOf(

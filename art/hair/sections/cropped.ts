@@ -32,7 +32,7 @@ const HEAD_RADIUS = 9;
 const STUBBLE = 0.05;
 const USUAL_LIFT = 32;
 const UPRIGHT = 90 * DEGREE;
-const FLAT_TOP_LEAN = -0.07;
+const FLAT_TOP_LEAN = -0.15;
 /** A barber keeps the lengths of the top and the sides well apart. */
 const BARBER_FOCUS = 8;
 const COMB_MARKS: Locks = { size: 0.9, definition: 0.25 };

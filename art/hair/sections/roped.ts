@@ -49,17 +49,17 @@ function loc(spine: Path, thickness: number, seed: number): Wisp[] {
     seed,
     locks: 10,
     wispsPerLock: 1,
-    twist: seed % 2 ? 0.24 : -0.24,
+    twist: seed % 2 ? 0.1 : -0.1,
     looseness: 0,
     frizz: 0.015,
   });
   return fibres.map((wisp) => ({
     ...wisp,
-    path: wisp.path.map((point) => along(point, jiggle(random), 0.08)),
+    path: wisp.path.map((point) => along(point, jiggle(random), 0.11)),
     spread: 0.19,
     tipSpread: 0.16,
     coarseness: 2.4,
-    tone: 0.3 * wisp.tone + signedHash(seed, 6),
+    tone: 0.15 * wisp.tone + signedHash(seed, 6),
   }));
 }
 

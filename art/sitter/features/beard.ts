@@ -44,7 +44,7 @@ function upperLip(lips: LipLines, height: number, reach: number): Field {
     const outward = Math.abs(x) / (lips.halfWidth * reach);
     const above = y - lips.top(x) - 0.14;
     const ceiling = height * (1 - 0.55 * outward ** 2);
-    const parted = 1 - 0.8 * bell(x / 0.12);
+    const parted = 1 - 0.3 * bell(x / 0.12);
     return (
       ramp(-0.04, 0.08, above) *
       ramp(ceiling + 0.1, ceiling - 0.1, above) *
@@ -68,7 +68,7 @@ const BEARDS: Record<Beard, { area: (lips: LipLines) => Field; length: number; c
   stubble: { area: wholeJaw, length: 0.11, cover: 0.24 },
   short: { area: wholeJaw, length: 0.5, cover: 0.55 },
   full: { area: wholeJaw, length: 1.15, cover: 0.75 },
-  goatee: { area: goatee, length: 0.45, cover: 0.55 },
+  goatee: { area: goatee, length: 0.26, cover: 0.45 },
   pencil: { area: (lips) => upperLip(lips, 0.36, 0.86), length: 0.24, cover: 0.8 },
   moustache: { area: (lips) => upperLip(lips, 1.15, 1.12), length: 0.75, cover: 0.88 },
 };

@@ -31,7 +31,7 @@ export function lipLines(sitter: Sitter): LipLines {
   const form = LIPS[sitter.shapes.lips];
   const { lift, teeth, lopsided } = expressionOf(sitter);
   const level = LANDMARKS.mouth[1] + mix(0.6, 0.26, sitter.build);
-  const halfWidth = form.halfWidth + 0.26 * lift + 0.17 * teeth + 0.1 * sitter.build;
+  const halfWidth = form.halfWidth + 0.26 * lift + 0.12 * teeth + 0.1 * sitter.build;
   // Lips thin as a smile stretches them.
   const fullness = mix(1, 0.9, sitter.build) * (1 - 0.22 * maturity(sitter)) * (1 - 0.08 * lift);
   /** The curves below take -1 to 1, from corner to corner. */
@@ -39,12 +39,12 @@ export function lipLines(sitter: Sitter): LipLines {
     tabulate(-halfWidth, halfWidth, (x) => height(clamp(x / halfWidth, -1, 1)));
 
   const tubercle: Curve = (u) => 0.06 * bell(u / 0.22) * (1 - 0.5 * teeth);
-  const corners: Curve = (u) => (0.66 * lift - 0.24 * teeth + 0.13 * lopsided * u) * Math.abs(u) ** 2.2;
-  const upperSeam: Curve = (u) => level + 0.24 * teeth + corners(u) - tubercle(u);
+  const corners: Curve = (u) => (0.62 * lift - 0.04 * teeth + 0.13 * lopsided * u) * Math.abs(u) ** 2.1;
+  const upperSeam: Curve = (u) => level + 0.14 * teeth + corners(u) - tubercle(u);
   const parting: Curve = (u) => teeth * (0.94 * (1 - Math.abs(u) ** 2.8) - tubercle(u));
   const lowerSeam: Curve = (u) => upperSeam(u) - parting(u);
   const upperLip: Curve = (u) =>
-    (form.upper * (1 - Math.abs(u) ** 2.1) ** 1.1 - form.bow * bell(u / 0.14)) * (1 - 0.26 * teeth);
+    (form.upper * (1 - Math.abs(u) ** 2.1) ** 1.1 - form.bow * bell(u / 0.14)) * (1 - 0.16 * teeth);
   const lowerLip: Curve = (u) =>
     form.lower * (1 - 0.14 * teeth) * (1 - Math.abs(u) ** 2.7) ** (1.05 + 0.05 * teeth);
   return {

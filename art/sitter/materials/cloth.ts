@@ -25,7 +25,7 @@ const WEAVES: Record<Weave, { texture: Field; gloss: number }> = {
     gloss: 0,
   },
   tweed: { texture: speckle(8, 0.3), gloss: 0 },
-  denim: { texture: (x, y, z) => 0.05 * Math.sin((x + y + z) * 19) + slubs(x, y * 0.3, z), gloss: 0 },
+  denim: { texture: (x, y, z) => 0.02 * Math.sin((x + y + z) * 19) + slubs(x, y * 0.3, z), gloss: 0 },
   satin: { texture: () => 0, gloss: 0.42 },
   leather: { texture: speckle(12, 0.06), gloss: 0.45 },
 };

@@ -80,7 +80,7 @@ function portraitLight(sitter: Sitter, figure: Figure, palette: Palette): Materi
     const direct = 0.56 * Math.max(facing(spot, SOFT_BOX) + 0.15, 0) * mix(0.12, 1, key);
     const surround =
       (0.23 + 0.28 * Math.max(normalZ, 0) + 0.05 * Math.max(-normalY, 0)) * mix(0.42, 1, ambient);
-    const recess = y < -17.2 ? 0.13 * figure.body.hollows(x, y, z) : 0.36 * figure.underJaw(x, y, z);
+    const recess = y < -17.2 ? 0.13 * figure.body.hollows(x, y, z) : 0.44 * figure.underJaw(x, y, z);
     const onNose = z > 6 ? bell(x / 2.4, (y + 3.9) / 2) : 0;
     const light = mix((direct + surround) * (1 - recess), 0.95, noseSoftening * onNose);
     for (let channel = 0; channel < 3; channel++) out[channel] *= falloff[channel](light);

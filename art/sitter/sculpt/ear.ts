@@ -28,7 +28,7 @@ function earShape(back: number, up: number, out: number): number {
 
 /** The +x ear. `prominence` runs from -1, small and flat to the head, to 1, large and standing out. */
 export function sculptEar(prominence: number): Field {
-  const flare = 0.4 + 0.2 * prominence;
+  const flare = 0.36 + 0.17 * prominence;
   const size = 1 + 0.08 * prominence;
   const sin = Math.sin(flare);
   const cos = Math.cos(flare);

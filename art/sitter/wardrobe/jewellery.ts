@@ -1,5 +1,5 @@
 import { ellipsoidDistance } from '../../scene/head';
-import { add, along, distance, length2, TAU, trace, type Vec3 } from '../../scene/maths';
+import { add, along, distance, length2, ramp, TAU, trace, type Vec3 } from '../../scene/maths';
 import type { Earrings, Necklace } from '../look';
 import { enamel, GOLD, PEARL, SILVER } from '../materials/polish';
 import { balls, capsule, landOn, type Field } from '../maths/fields';
@@ -41,24 +41,28 @@ export function earringParts(kind: Earrings): Part[] {
   }));
 }
 
-/** `drops` says how far each strand hangs below the base of the neck. */
+/** Where a necklace crosses the nape. Any lower, it rests on the shoulders and stands off the neck. */
+const NECKLACE_TOP_Y = -15.4;
+
+/** `drops` says how far each strand hangs below `NECKLACE_TOP_Y`. */
 const NECKLACES: Record<
   Necklace,
   { beadRadius: number; drops: number[]; material: Material; charm?: boolean }
 > = {
-  pearls: { beadRadius: 0.42, drops: [4.4], material: PEARL },
-  ropes: { beadRadius: 0.36, drops: [3.6, 6.2, 9], material: PEARL },
-  beads: { beadRadius: 0.62, drops: [5.6], material: enamel('#e2703a') },
-  chain: { beadRadius: 0.2, drops: [6.4], material: SILVER },
-  pendant: { beadRadius: 0.11, drops: [5], material: GOLD, charm: true },
+  pearls: { beadRadius: 0.42, drops: [5.2], material: PEARL },
+  ropes: { beadRadius: 0.36, drops: [4.4, 7, 9.8], material: PEARL },
+  beads: { beadRadius: 0.62, drops: [6.4], material: enamel('#e2703a') },
+  chain: { beadRadius: 0.15, drops: [7.2], material: SILVER },
+  pendant: { beadRadius: 0.11, drops: [5.8], material: GOLD, charm: true },
 };
 
 /** Places a bead every `spacing` along a loop that rests on the shoulders and chest. */
 function thread(body: Body, drop: number, spacing: number, clearance: number): Vec3[] {
   const loop = trace(720, (t) => {
     const inward: Vec3 = [Math.sin(t * TAU), 0, Math.cos(t * TAU)];
-    const level = -16.2 - drop * ((1 - inward[2]) / 2) ** (2.2 + 0.25 * drop);
-    return landOn(body.form, along([0, level, -2.4], inward, -13), inward, clearance);
+    const level = NECKLACE_TOP_Y - drop * ((1 - inward[2]) / 2) ** (1.9 + 0.2 * drop);
+    const clothThickness = 0.3 * ramp(NECKLACE_TOP_Y, -17, level);
+    return landOn(body.form, along([0, level, -2.4], inward, -13), inward, clearance + clothThickness);
   });
   const beads = [loop[0]];
   for (const place of loop) if (distance(place, beads[beads.length - 1]) >= spacing) beads.push(place);
@@ -69,7 +73,8 @@ export function necklaceParts(kind: Necklace, body: Body): Part[] {
   const { beadRadius, drops, material, charm } = NECKLACES[kind];
   const cell = Math.max(beadRadius / 3.2, 0.09);
   const parts = drops.map((drop): Part => {
-    const beads = thread(body, drop, 1.7 * beadRadius, 0.3 + 0.7 * beadRadius);
+    // Beads overlap by one mesh cell, or a thin chain is meshed with gaps.
+    const beads = thread(body, drop, 2 * beadRadius - cell, 0.04 + 0.7 * beadRadius);
     return {
       surface: balls(beads, beadRadius),
       bounds: boxAround([0, -20, -1], 9.5),
@@ -79,7 +84,7 @@ export function necklaceParts(kind: Necklace, body: Body): Part[] {
     };
   });
   if (!charm) return parts;
-  const top = landOn(body.form, [0, -16.3 - drops[0], 14], [0, 0, -1], 0.45);
+  const top = landOn(body.form, [0, NECKLACE_TOP_Y - 0.1 - drops[0], 14], [0, 0, -1], 0.45);
   const surface = capsule(top, add(top, [0, -0.9, 0.7]), 0.12, 0.48);
   return [...parts, { surface, bounds: boxAround(top, 2), cell, material }];
 }

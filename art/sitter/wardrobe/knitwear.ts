@@ -3,14 +3,14 @@ import { length2, mix, ramp } from '../../scene/maths';
 import type { Neckline, Top } from '../look';
 import { bell, softMin, type Field } from '../maths/fields';
 import type { Body } from '../sculpt/body';
-import { NECKLINES } from './necklines';
+import { NECKLINE_MAX_Y, NECKLINES } from './necklines';
 import { belowCollar, draped, panel, ribs, seams, trim, underEdge, type Garment } from './tailoring';
 
 export function pullover(neckline: Neckline, top: Top, body: Body): Garment {
   const covers = NECKLINES[neckline](body);
   const bandWidth = neckline === 'crew' ? 1.1 : 0.6;
   const band: Field = (x, y, z) =>
-    Math.min(bandWidth / 2 - Math.abs(covers(x, y, z) - bandWidth / 2), -13 - y);
+    Math.min(bandWidth / 2 - Math.abs(covers(x, y, z) - bandWidth / 2), NECKLINE_MAX_Y - y);
   const cloth = panel(
     draped(body, 0.24),
     covers,

@@ -3,6 +3,9 @@ import type { Neckline } from '../look';
 import { softMax, type Field } from '../maths/fields';
 import type { Body } from '../sculpt/body';
 
+/** Trims are clipped at this y: the neck widens above it, so a neckline's field turns positive again. */
+export const NECKLINE_MAX_Y = -13.6;
+
 /** Circles the base of the neck and dips by `dip` at the throat. */
 function round({ neckRadius }: Body, dip: number): Field {
   const halfWidth = neckRadius + 1.35;

@@ -3,7 +3,7 @@ import { length2, mix, ramp } from '../../scene/maths';
 import type { Fabric, Top } from '../look';
 import { bell, softMin, type Field } from '../maths/fields';
 import type { Body } from '../sculpt/body';
-import { NECKLINES } from './necklines';
+import { NECKLINE_MAX_Y, NECKLINES } from './necklines';
 import {
   belowCollar,
   button,
@@ -76,6 +76,7 @@ export function roundCollar(top: Top, body: Body): Garment {
     const fromNeck = covers(x, y, z);
     return Math.min(
       fromNeck + 0.2,
+      NECKLINE_MAX_Y - y,
       softMin(4.2 - fromNeck, Math.abs(x) - 0.12 * fromNeck + Math.max(-z, 0), 4),
     );
   };

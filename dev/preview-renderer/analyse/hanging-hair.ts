@@ -1,7 +1,7 @@
 /** Follows long hair down from beside the face, learning as it goes how it differs from the clothes. */
 import { clamp, ramp } from '../../../art/scene/maths';
 import { blur, connectedTo, distanceTo, edgeAwareSmoother } from '../raster/filters';
-import { pixelsIn, planeOf, type Plane } from '../raster/plane';
+import { pixelsIn, planeOf, quantileAt, type Plane } from '../raster/plane';
 import { probability, resemblance, UNFAMILIAR } from './appearance';
 import { neckCentre, SHOULDER_SLOPE, type Flank } from './flanks';
 import type { Evidence, SkinAndHair } from './skin';
@@ -55,12 +55,18 @@ function computePriors(evidence: Evidence, { skinness }: SkinAndHair, flanks: Fl
     const tooLow = 0.08 * Math.max(0, sunk[i]) + 5 * ramp(14, 24, sunk[i]);
     const belowBob = notch ? bobLikelihoods[+(u[i] > centre)] * ramp(0, 2.5, notch[1] - v[i]) : 0;
     return (
-      clamp(-1.5 * belowShoulder, 0, CERTAIN) - 7 * Math.max(pastHair, belowBob) - 5 * onBreastbone - tooLow
+      clamp(-1.5 * belowShoulder, 0, CERTAIN) -
+      Math.max(7 * pastHair, 4.5 * belowBob) -
+      5 * onBreastbone -
+      tooLow
     );
   });
+  const { roughness } = evidence.look;
+  const maxSkinRoughness = quantileAt(roughness, pixelsIn(skinness, 500), 0.6);
   const notNeck = planeOf(view, (i) => {
     const central = ramp(7.5, 6, Math.abs(u[i] - centre) - clamp(sunk[i], 0, 2));
-    return 1 - ramp(0.1, 0.6, skinness[i]) * central * ramp(chin + 7, chin + 5, v[i]);
+    const bareShoulder = +(sunk[i] > -1 && skinness[i] > 0.75 && roughness[i] < maxSkinRoughness);
+    return 1 - ramp(0.1, 0.6, skinness[i]) * Math.max(central, bareShoulder) * ramp(chin + 7, chin + 5, v[i]);
   });
   return { sunk, expected, notNeck };
 }

@@ -1,7 +1,7 @@
 import { ramp, trace, mix } from '../../../art/scene/maths';
 import { smoothSeries } from '../raster/contour';
 import { connectedTo, distanceTo } from '../raster/filters';
-import { planeOf, quantile, type Plane, type Point } from '../raster/plane';
+import { planeOf, quantile, weightedMean, type Plane, type Point } from '../raster/plane';
 import { boundsOf, convexHull } from '../raster/polygon';
 import { neckCentre } from './flanks';
 import { edgeAt, SIDES } from './head-fit';
@@ -28,7 +28,7 @@ function findSkinHull(
   oldHair: Plane,
   collar: Point[],
 ): Point[] {
-  const { view, fit, look } = evidence;
+  const { view, fit, look, person } = evidence;
   const { u, v } = view;
   const chin = fit.chinLevel;
   // Cream and beige cloth can pass for skin, but is less red than the throat.
@@ -46,9 +46,30 @@ function findSkinHull(
       ),
   );
   const intoSkin = distanceTo(skin, view, false);
+  // Skin colour over most of the shoulders is a beige garment. Over less of them, it is a wide neckline.
+  const shoulders = planeOf(
+    view,
+    (i) => +(distancePastCollar[i] > 2.5 && v[i] < chin && person[i] > 0.5 && !oldHair[i]),
+  );
+  const maxDistance = weightedMean(skin, shoulders) > 0.55 ? 2.5 : 7;
   const chest = connectedTo(
-    planeOf(view, (i) => +(intoSkin[i] > 0.25 * view.perCm && distancePastCollar[i] < 2.5)),
-    planeOf(view, (i) => +(distancePastCollar[i] < -2.5)),
+    planeOf(
+      view,
+      (i) =>
+        +(
+          intoSkin[i] > mix(0.25, 0.45, ramp(0, 2.5, distancePastCollar[i])) * view.perCm &&
+          distancePastCollar[i] < maxDistance
+        ),
+    ),
+    // Broad skin beyond a necklace counts too.
+    planeOf(
+      view,
+      (i) =>
+        +(
+          distancePastCollar[i] < -2.5 ||
+          (intoSkin[i] > 0.5 * view.perCm && distancePastCollar[i] < 4 && v[i] > chin - 8)
+        ),
+    ),
     view,
   );
   const throat = collar.flatMap(([out, level]): Point[] => [

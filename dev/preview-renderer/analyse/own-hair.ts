@@ -41,15 +41,22 @@ const GREY_TINT: Rgb = [1.17, 0.96, 0.78];
 /** The part of the old hair that surely shows neither skin nor backdrop. */
 function sureHair(survey: Survey): { mask: Plane; ample: boolean } {
   const { view, fit, person, oldHair, skinness, shaved, fromFace } = survey;
-  const { redness, roughness } = survey.look;
+  const { brightness, redness, roughness } = survey.look;
   const skin = pixelsIn(skinness, 1000);
   const mostRedness = quantileAt(redness, skin, 0.5) - 0.12;
   const leastRoughness = quantileAt(roughness, skin, 0.25);
+  // A strip of forehead can be classified as hair. It is as smooth, red and bright as other skin.
+  const [minRedness, minBrightness] = [redness, brightness].map((trait) => quantileAt(trait, skin, 0.1));
+  const maxRoughness = quantileAt(roughness, skin, 0.75);
+  const isForehead = (i: number): boolean =>
+    redness[i] > minRedness && brightness[i] > minBrightness && roughness[i] < maxRoughness;
   const likely = planeOf(view, (i) => {
     const unlikeScalp =
       !shaved || (redness[i] < mostRedness && roughness[i] > leastRoughness && view.v[i] < SCALP_SHINE_LEVEL);
     const aroundFace = view.v[i] > fit.chinLevel + 4 && fromFace[i] > 0.3;
-    return oldHair[i] * +(person[i] > 0.7 && skinness[i] < 0.3 && aroundFace && unlikeScalp);
+    return (
+      oldHair[i] * +(person[i] > 0.7 && skinness[i] < 0.3 && aroundFace && unlikeScalp && !isForehead(i))
+    );
   });
   const intoHair = signedDistance(likely, view, -view.perCm);
   const deep = planeOf(view, (i) => +(intoHair[i] > 0.35));

@@ -7,7 +7,7 @@ import { luma, toDisplay, toLinear } from '../raster/colour';
 import { planeOf, rgbOf, type Plane, type Rgb } from '../raster/plane';
 
 /** Hair shades itself, so on a head it is darker, warmer and a little duller than its swatch. */
-const WORN = { depth: 0.5, saturation: 0.84 };
+const WORN = { depth: 0.46, saturation: 0.76 };
 /** Log gains of red, green and blue for light that has bounced off skin. */
 const WARMTH = [0.05, -0.05, -0.14];
 /** How strongly hair follows the left-to-right gradient of light on the face. */

@@ -37,7 +37,7 @@ function computeLowlightShares(
     const rootDarkening = scalpDistance(rootX, rootY, rootZ) < 0.4 ? maxRootDarkening : 0;
     const streak = noise3(0.6 * rootX, 0.6 * rootY, 0.6 * rootZ, 8) + 0.5 * (hash(strand, 17) - 0.5);
     const streakGain = 1 - mix(0.45, 0.6, paleness) * ramp(-0.2, 0.5, streak);
-    const strandGain = hash(strand, 20) < 0.4 ? 1 - 0.85 * greyness : 1;
+    const strandGain = hash(strand, 20) < 0.4 ? 1 - 0.7 * greyness : 1;
     for (let point = starts[strand]; point < starts[strand + 1]; point++) {
       const x = points[point * 3];
       const y = points[point * 3 + 1];

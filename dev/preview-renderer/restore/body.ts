@@ -79,7 +79,7 @@ function wornAtNeck(
 function keptOfPhoto(
   survey: Survey,
   body: BodyMap,
-  { fabric, fromSpoilt }: Garment,
+  { fabric, fromSpoilt, accessories }: Garment,
   bare: Plane,
   neck: Plane[],
 ): Plane {
@@ -112,7 +112,7 @@ function keptOfPhoto(
   const stained = blur(wisps, view, 0.25 * view.perCm);
   const worn = wornAtNeck(survey, body, bare);
   const kept = planeOf(view, (i) => {
-    if (!hangs[i] || worn[i]) return 1;
+    if (!hangs[i] || worn[i] || (accessories[i] && survey.skinness[i] < 0.3)) return 1;
     return (
       ramp(0.3, 1, fromSpoilt[i] / feather[i]) *
       ramp(0.3, 0.04, stained[i]) *

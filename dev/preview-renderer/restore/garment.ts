@@ -14,6 +14,8 @@ export interface Garment {
   fromSpoilt: Plane;
   /** In the survey's view: the cloth that was copied from. */
   fabric: Plane;
+  /** In the survey's view: things on the garment that are kept right up to the old hair. */
+  accessories: Plane;
 }
 
 /** Worn when hair hides nearly all of the real garment. Nobody is ever given bare shoulders by a guess. */
@@ -51,28 +53,38 @@ function driftTowardHair({ view, sureHair }: Survey, cleanFabric: Plane): Plane 
       along += (view.channels[c][i] - cloth[c][i]) * way;
       whole += way * way;
     }
-    return along / Math.sqrt(whole);
+    // A colour far beyond the hair's is a trim, not a mixture of the two.
+    return along > 2 * whole && along > 0.3 * Math.sqrt(whole) ? 0 : along / Math.sqrt(whole);
   });
 }
 
-/** Pins, beads and shirt fronts: whatever is brighter than any mixture of the fabric and the hair. */
-function findAccessories(
-  { view, look: { brightness }, sureHair, intoPerson, oldHair }: Survey,
-  fabric: Plane,
-): Plane {
-  const limits = [sureHair, fabric].map((mask) => quantileAt(brightness, pixelsIn(mask, 500), 0.97));
+/** Pins, beads, collars and skin: whatever is brighter than any mixture of the fabric and the hair. */
+function findAccessories(survey: Survey, { fromHair, fromModel }: BodyMap, fabric: Plane): Plane {
+  const { view, look, sureHair, intoPerson, fromFace } = survey;
+  const limits = [sureHair, fabric].map((mask) => quantileAt(look.brightness, pixelsIn(mask, 500), 0.97));
   const threshold = Math.max(...limits) + 0.15;
-  return planeOf(view, (i) => +(brightness[i] > threshold && intoPerson[i] > 1 && !oldHair[i]));
+  const bright = planeOf(
+    view,
+    (i) => +(look.brightness[i] > threshold && intoPerson[i] > 1 && fromModel[i] < 0 && fromFace[i] > 0),
+  );
+  return connectedTo(
+    blur(bright, view, 0.12 * view.perCm),
+    planeOf(view, (i) => +(fromHair[i] > 0.8)),
+    view,
+  );
 }
 
 /** Thin ends and shadows that the old hair leaves on the cloth. A lapel or a dark top looks the same, but runs on far from the hair. */
 function findSmudges(
   survey: Survey,
-  { fromHair, fromNeckline }: BodyMap,
+  { fromModel, fromNeckline }: BodyMap,
   cloth: Plane,
-  fabric: Plane,
+  { fabric, accessories }: Pick<Garment, 'fabric' | 'accessories'>,
 ): Plane {
   const { view } = survey;
+  // Hair that ends above the shoulders leaves nothing on them.
+  const onGarment = planeOf(view, (i) => survey.oldHair[i] * +(fromModel[i] < 0.5 && fromNeckline[i] > 0));
+  const fromHair = distanceTo(onGarment, view).map((distance) => distance / view.perCm);
   const clean = planeOf(view, (i) => fabric[i] * +(fromHair[i] > 0.7 * WISP_REACH));
   if (areaOf(view, clean) < 10) return blankPlane(view);
   const drift = driftTowardHair(survey, clean);
@@ -80,7 +92,7 @@ function findSmudges(
   const bold = planeOf(view, (i) => cloth[i] * +(drift[i] > 4 * noticeable));
   const far = planeOf(view, (i) => +(fromHair[i] > WISP_REACH + 1));
   const fromTailoring = distanceTo(connectedTo(bold, far, view), view);
-  const accessoryDistance = distanceTo(findAccessories(survey, clean), view);
+  const accessoryDistance = distanceTo(accessories, view);
   const marks = planeOf(view, (i) => {
     const nearHair =
       fromHair[i] < WISP_REACH && fromNeckline[i] > 1 && accessoryDistance[i] > 0.8 * view.perCm;
@@ -102,7 +114,8 @@ export function continueGarment(survey: Survey, body: BodyMap, target: View): Ga
     planeOf(view, (i) => cloth[i] * +(fromHair[i] > 0.8)),
     fromNeck,
   );
-  const fromSmudges = distanceTo(findSmudges(survey, body, cloth, main), view);
+  const accessories = findAccessories(survey, body, main);
+  const fromSmudges = distanceTo(findSmudges(survey, body, cloth, { fabric: main, accessories }), view);
   const fromMarks = planeOf(view, (i) => Math.min(fromHair[i], 0.1 + fromSmudges[i] / view.perCm));
   // Scraps of cloth between the marks are repainted with them.
   const fromClean = fromBroadParts(
@@ -118,10 +131,15 @@ export function continueGarment(survey: Survey, body: BodyMap, target: View): Ga
   const area = areaOf(view, fabric);
   const mayBeSkin = area < 25 && weightedMean(skinness, fabric) > 0.4;
   if (area < 1 || mayBeSkin)
-    return { colours: PLAIN_TOP.map((value) => blankPlane(target).fill(value)), fromSpoilt, fabric };
+    return {
+      colours: PLAIN_TOP.map((value) => blankPlane(target).fill(value)),
+      fromSpoilt,
+      fabric,
+      accessories,
+    };
   const hole = planeOf(
     view,
     (i) => +(cover[i] > 0.02 && fromSpoilt[i] < 1.4 && !fabric[i] && fromNeckline[i] > -0.3),
   );
-  return { colours: continueSurface(photo, view, hole, fabric, target), fromSpoilt, fabric };
+  return { colours: continueSurface(photo, view, hole, fabric, target), fromSpoilt, fabric, accessories };
 }

@@ -1,14 +1,16 @@
 /** Continues straight structures (stripes, shelves, a horizon) into a hole, along their own direction. */
-import { TAU } from '../../../art/scene/maths';
+import { mix, TAU } from '../../../art/scene/maths';
 import { blurWithin, distanceTo } from './filters';
-import { blankPlane, pictureOf, pixelsIn, type Picture, type Plane } from './plane';
+import { blankPlane, pictureOf, pixelsIn, total, type Picture, type Plane } from './plane';
+import { coarser, shrink } from './resample';
 
 const DIRECTION_COUNT = 24;
+const MIN_STRIPE_COHERENCE = 0.8;
 /** The mean squared gradient below which a surface has no direction. */
 const NOISE_ENERGY = 0.003;
 
-/** The structure tensor's xx, xy and yy planes, from gradients that lie wholly inside `source`. */
-function computeStructureTensor(picture: Picture, source: Plane, sigma: number): Plane[] {
+/** The xx, xy and yy products of the gradients that lie wholly inside `source`, and a mask of those gradients. */
+function computeGradientProducts(picture: Picture, source: Plane): { products: Plane[]; valid: Plane } {
   const { width } = picture;
   const [xx, xy, yy, valid] = [0, 1, 2, 3].map(() => blankPlane(picture));
   for (let i = width; i < source.length - width; i++) {
@@ -23,7 +25,11 @@ function computeStructureTensor(picture: Picture, source: Plane, sigma: number):
       yy[i] += dy * dy;
     }
   }
-  return [xx, xy, yy].map(blurWithin(valid, picture, sigma));
+  return { products: [xx, xy, yy], valid };
+}
+
+function measureSquaredDistance(first: number, second: number, width: number): number {
+  return ((first % width) - (second % width)) ** 2 + ((first - second) / width) ** 2;
 }
 
 /** The index of the first source pixel on a ray, or -1 if the ray leaves the picture first. */
@@ -51,7 +57,8 @@ function traceRay(
  */
 export function fillAlongEdges(picture: Picture, hole: Plane, source: Plane, sigma: number): Picture {
   const { width, channels } = picture;
-  const [xx, xy, yy] = computeStructureTensor(picture, source, sigma);
+  const { products, valid } = computeGradientProducts(picture, source);
+  const [xx, xy, yy] = products.map(blurWithin(valid, picture, sigma));
   const sourceDistance = distanceTo(source, picture);
   const result = pictureOf(picture, (c) => channels[c].slice());
   const totalWeights = blankPlane(picture);
@@ -64,7 +71,7 @@ export function fillAlongEdges(picture: Picture, hole: Plane, source: Plane, sig
       if (origin < 0) continue;
       const energyAlong = xx[origin] * dx * dx + 2 * xy[origin] * dx * dy + yy[origin] * dy * dy;
       const alignment = (xx[origin] + yy[origin] - energyAlong + NOISE_ENERGY) / (energyAlong + NOISE_ENERGY);
-      const squaredDistance = ((origin % width) - (target % width)) ** 2 + ((origin - target) / width) ** 2;
+      const squaredDistance = measureSquaredDistance(origin, target, width);
       const weight = (alignment * alignment * alignment) / (squaredDistance * squaredDistance);
       totalWeights[target] += weight;
       for (let c = 0; c < 3; c++) {
@@ -74,4 +81,42 @@ export function fillAlongEdges(picture: Picture, hole: Plane, source: Plane, sig
     }
   }
   return result;
+}
+
+/** The angle, in radians, along which nearly all edges in `source` run: blinds, panelling or a graded wall. */
+export function findStripeAngle(picture: Picture, source: Plane): number | undefined {
+  // Downsampling and blurring remove the grain, which has no direction.
+  const half = coarser(picture, 2);
+  const mask = shrink(source, picture, half).map(Math.floor);
+  const smooth = blurWithin(mask, half, 1);
+  const denoised = pictureOf(half, (c) => smooth(shrink(picture.channels[c], picture, half)));
+  const interior = distanceTo(mask, half, false).map((distance) => +(distance > 3));
+  const [xx, xy, yy] = computeGradientProducts(denoised, interior).products.map(total);
+  const isStriped = Math.hypot(xx - yy, 2 * xy) > MIN_STRIPE_COHERENCE * (xx + yy);
+  return isStriped ? (Math.atan2(2 * xy, xx - yy) + Math.PI) / 2 : undefined;
+}
+
+/** Interpolates across `hole` at one angle, into `output`. A pixel that sees no source at that angle is left as it is. */
+export function fillAlongStripes(
+  picture: Picture,
+  hole: Plane,
+  source: Plane,
+  angle: number,
+  output: Plane[],
+): void {
+  const sourceDistance = distanceTo(source, picture);
+  const denoised = picture.channels.map(blurWithin(source, picture, 1));
+  for (const target of pixelsIn(hole)) {
+    const [first, second = first] = [1, -1]
+      .map((sign) =>
+        traceRay(sourceDistance, picture, target, sign * Math.cos(angle), sign * Math.sin(angle)),
+      )
+      .filter((origin) => origin >= 0);
+    if (first === undefined) continue;
+    const [firstDistance, secondDistance] = [first, second].map((origin) =>
+      Math.sqrt(measureSquaredDistance(origin, target, picture.width)),
+    );
+    const share = firstDistance / (firstDistance + secondDistance);
+    for (let c = 0; c < 3; c++) output[c][target] = mix(denoised[c][first], denoised[c][second], share);
+  }
 }

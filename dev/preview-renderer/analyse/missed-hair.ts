@@ -22,7 +22,7 @@ export function addMissedHair({ view, look, person }: Evidence, hair: Plane): Pl
   const backdropLikeness = resemblance(look, backdrop, candidates, 8);
   const votes = planeOf(
     view,
-    (i) => +(hairLikeness[i] > Math.max(UNFAMILIAR + 2, backdropLikeness[i] + MIN_LOG_RATIO)),
+    (i) => +(hairLikeness[i] > Math.max(UNFAMILIAR, backdropLikeness[i] + MIN_LOG_RATIO)),
   );
   const smoothed = blur(votes, view, 0.2 * view.perCm);
   return connectedTo(

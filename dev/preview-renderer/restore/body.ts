@@ -112,7 +112,8 @@ function keptOfPhoto(
   const stained = blur(wisps, view, 0.25 * view.perCm);
   const worn = wornAtNeck(survey, body, bare);
   const kept = planeOf(view, (i) => {
-    if (!hangs[i] || worn[i] || (accessories[i] && survey.skinness[i] < 0.3)) return 1;
+    if (!hangs[i] || worn[i] || (accessories[i] && fromNeckline[i] > 0.3 && survey.skinness[i] < 0.3))
+      return 1;
     return (
       ramp(0.3, 1, fromSpoilt[i] / feather[i]) *
       ramp(0.3, 0.04, stained[i]) *

@@ -20,3 +20,9 @@ body {
 html[lang='ja'] {
   word-break: auto-phrase;
 }
+
+/* Tailwind's reset overrides placeholderTextColor with a grey of 2.4:1 contrast. */
+:is(input, textarea)::placeholder,
+:is(input, textarea):placeholder-shown {
+  color: rgb(var(--muted));
+}

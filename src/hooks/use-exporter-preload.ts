@@ -16,7 +16,7 @@ export function useExporterPreload(): void {
   useEffect(() => {
     if (!isEnabled) return;
     const cancelPreload = afterPaint(preloadIfHistoryHasEntries);
-    const unsubscribe = onRecordsChanged(preloadIfHistoryHasEntries);
+    const unsubscribe = onRecordsChanged(() => afterPaint(preloadIfHistoryHasEntries));
     return () => {
       cancelPreload();
       unsubscribe();

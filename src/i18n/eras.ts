@@ -11,7 +11,7 @@ export const ERA_MESSAGES = defineMessages(
       1920: {
         title: 'The Jazz Age',
         introduction:
-          'Women queued at barbers’ shops to lose a lifetime of hair, and men polished theirs like shoes. Everything was small and shining, to survive the Charleston.',
+          "Women queued at barbers' shops to lose a lifetime of hair, and men polished theirs like shoes. Everything was small and shining, to survive the Charleston.",
       },
       1930: {
         title: 'The silver screen',

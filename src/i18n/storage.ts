@@ -29,7 +29,7 @@ export const STORAGE = defineMessages(
       },
       storageUnavailable: {
         title: 'Your history did not open',
-        message: 'Forelock could not use this device’s storage. Please try again.',
+        message: "Forelock could not use this device's storage. Please try again.",
       },
     },
   },

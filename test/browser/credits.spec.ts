@@ -9,7 +9,7 @@ test('Acceptance 2: Free quota', async ({ app, page }) => {
   await app.open('/style/french-bob');
   await app.button('Try this style').click();
   await expect(page).toHaveURL('/store?style=french-bob');
-  await expect(app.text('You’re out of try-ons')).toBeVisible();
+  await expect(app.text("You're out of try-ons")).toBeVisible();
 });
 
 test('Acceptance 3: Pack purchase', async ({ app, page, stack }) => {

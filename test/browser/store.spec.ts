@@ -18,7 +18,7 @@ test('a cancelled or declined payment adds nothing, and a pending one adds its p
   await expect(page.getByRole('alert')).toContainText('Purchase cancelled');
 
   await buyPack(app, 'Always declines');
-  await expect(page.getByRole('alert')).toContainText('The payment didn’t go through');
+  await expect(page.getByRole('alert')).toContainText("The payment didn't go through");
   expect(await stack.quotaOf(await app.anonId())).toMatchObject({ packCredits: 0 });
 
   await buyPack(app, 'Approves after');
@@ -99,7 +99,7 @@ test('a recovery code moves the pack to a new phone, which sent nothing until th
   expect(sent).toEqual([]);
 
   await enterRecoveryCode(newPhone, code.slice(1));
-  await expect(newPhone.text('isn’t recognised')).toBeVisible();
+  await expect(newPhone.text("isn't recognised")).toBeVisible();
   await enterRecoveryCode(newPhone, ` ${code.toLowerCase().replaceAll('-', ' ')} `);
   await expect(figure(newPhone.page, 'Pack: 5')).toBeVisible();
   expect(await stack.quotaOf(await app.anonId())).toMatchObject({ packCredits: 0 });

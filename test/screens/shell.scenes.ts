@@ -34,6 +34,7 @@ export default {
   async 'no-backend'(app) {
     const site = await serveTestSite();
     app.page.once('close', site.close);
-    await app.open(`${site.url}/style/french-bob`);
+    await app.open(`${site.url}/styles`);
+    await app.button(/^French bob/).click();
   },
 } satisfies Scenes;

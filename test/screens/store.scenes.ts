@@ -36,7 +36,7 @@ export default {
     afterBuying(app, 'Approves after', 'Payment pending').then(() =>
       app.page.route('**/purchase/verify', () => {}),
     ),
-  failed: (app) => afterBuying(app, 'Always declines', 'didn’t go through'),
+  failed: (app) => afterBuying(app, 'Always declines', "didn't go through"),
   async cancelled(app) {
     await app.open('/store');
     await app.button(/^Buy for/).click();
@@ -96,7 +96,7 @@ export default {
     await app.open('/store');
     await app.button(/Enter a recovery code/).click();
     await enterRecoveryCode(app, '7GQ2M-0XKD4-TR9WB');
-    await app.text('isn’t recognised').waitFor();
+    await app.text("isn't recognised").waitFor();
   },
   async paused(app, { stack }) {
     await stack.setGenerationEnabled(false);

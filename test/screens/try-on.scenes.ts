@@ -1,4 +1,5 @@
 import type { Behaviour } from '../../dev/image-model/control';
+import { openAs } from '../support/store';
 import type { Scenes } from './scene';
 
 function whenTheModel(behaviour: Behaviour, wording: string): Scenes[string] {
@@ -39,7 +40,8 @@ export default {
     await app.button('Add a look').click();
     await app.page.getByRole('checkbox').click();
   },
-  async compare(app) {
+  async compare(app, { stack }) {
+    await openAs(app, stack, { packCredits: 5 });
     const ids = [];
     for (const style of ['french-bob', 'wolf-cut', 'side-swept-pixie', 'digital-perm'])
       ids.push(await app.tryOn(style));

@@ -45,9 +45,11 @@ export class App {
 
   /** On Photo Pick. */
   async choosePhoto(file = SELFIE) {
-    const chooser = this.page.waitForEvent('filechooser');
-    await this.button('Choose from library').click();
-    await (await chooser).setFiles(file);
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.button('Choose from library').click(),
+    ]);
+    await chooser.setFiles(file);
   }
 
   /** From a style's page as far as Generating. */

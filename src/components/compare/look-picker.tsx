@@ -10,6 +10,7 @@ import { useGenerations } from '@/hooks/use-generations';
 import { MOST_LOOKS } from '@/hooks/use-looks';
 import { useLookName } from '@/hooks/use-look-name';
 import { useLanguage, useMessages } from '@/hooks/use-messages';
+import { formatDate } from '@/i18n/dates';
 import { RESULT } from '@/i18n/result';
 import type { Generation } from '@/types/generation';
 
@@ -30,7 +31,6 @@ export function LookPicker({ looks, onToggle, onClose }: LookPickerProps): React
   const [first] = looks;
   const others = generations.filter(({ id }) => id !== first.id);
   const isEmpty = !loading && others.length === 0;
-  const day = new Intl.DateTimeFormat(language, { dateStyle: 'medium' });
 
   return (
     <Sheet
@@ -52,7 +52,7 @@ export function LookPicker({ looks, onToggle, onClose }: LookPickerProps): React
               key={other.id}
               role="checkbox"
               label={nameOf(other)}
-              detail={day.format(other.createdAt)}
+              detail={formatDate(other.createdAt, 'date', language)}
               leading={<StoredPicture path={other.thumbnailPath} className="h-16 w-12 rounded-photo" />}
               selected={chosen}
               disabled={!chosen && looks.length >= MOST_LOOKS}

@@ -6,6 +6,7 @@ import { Pager } from '@/components/ui/pager';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { GUTTER } from '@/config/theme';
 import { useMessages } from '@/hooks/use-messages';
+import { usePainted } from '@/hooks/use-painted';
 import { RESULT } from '@/i18n/result';
 import { fitInside } from '@/services/photo/geometry';
 import type { Generation } from '@/types/generation';
@@ -26,6 +27,8 @@ export function Comparison({ generation, room }: { generation: Generation; room:
   const [index, setIndex] = useState(0);
   const [showsBefore, setShowsBefore] = useState(false);
   const zoom = useZoom();
+  // Off-screen pages mount after the first paint, so their pictures do not delay it.
+  const isPainted = usePainted();
   const fitted = fitInside(generation, room);
   const frameOf = (page: number): Size =>
     PAGES[page].name === 'pair' ? { ...fitted, width: room.width } : fitted;
@@ -42,14 +45,16 @@ export function Comparison({ generation, room }: { generation: Generation; room:
           swipeable={!zoom.zoomed}
           renderPage={({ Page }, page) => (
             <View aria-hidden={page !== index} className="flex-1 items-center justify-center">
-              <Page
-                generation={generation}
-                frame={frameOf(page)}
-                zoom={zoom}
-                current={page === index}
-                showsBefore={showsBefore}
-                onHold={setShowsBefore}
-              />
+              {(isPainted || page === index) && (
+                <Page
+                  generation={generation}
+                  frame={frameOf(page)}
+                  zoom={zoom}
+                  current={page === index}
+                  showsBefore={showsBefore}
+                  onHold={setShowsBefore}
+                />
+              )}
             </View>
           )}
         />

@@ -21,7 +21,7 @@ function Input({ label, className, style, ...rest }: InputProps): ReactElement {
       aria-label={label}
       maxFontSizeMultiplier={2}
       placeholderTextColor={palette.muted}
-      className={classNames('min-h-12 text-[16px] text-ink web:placeholder:text-muted', className)}
+      className={classNames('min-h-12 text-[16px] text-ink', className)}
       style={[TYPEFACES[useLanguage()].regular, style]}
       {...rest}
     />

@@ -22,7 +22,7 @@ export const TERMS = defineMessages(
       },
       {
         heading: 'Purchases',
-        body: 'Payments and their refunds are handled by the App Store or Google Play, under their terms. Pack credits belong to this device’s anonymous ID, so keep the recovery code from the Store before you change phones or reinstall.',
+        body: "Payments and their refunds are handled by the App Store or Google Play, under their terms. Pack credits belong to this device's anonymous ID, so keep the recovery code from the Store before you change phones or reinstall.",
       },
       {
         heading: 'What we cannot promise',

@@ -1,4 +1,4 @@
-// Runs before `npm start`, `npm test` and `npm run try-on`, when nothing may be installed yet: Node alone.
+// Runs before the npm scripts, when node_modules may not exist, so it imports only Node's built-in modules.
 import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 

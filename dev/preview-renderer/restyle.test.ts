@@ -107,3 +107,9 @@ it('renders a photo that is cropped to the face', async () => {
   const { channels } = restyle(analysis, RECIPES['buzz-cut']);
   assert.ok(channels.every((channel) => channel.every(Number.isFinite)));
 });
+
+it('keeps a greyscale photo grey', async () => {
+  const jpeg = await sharp('dev/samples/short-hair-man.jpg').resize(384).greyscale().toBuffer();
+  const { channels } = restyle(await analysePhoto(await decodePhoto(jpeg)), RECIPES['buzz-cut']);
+  assert.ok(channels[0].every((red, index) => red === channels[2][index]));
+});

@@ -42,11 +42,15 @@ const GREY_TINT: Rgb = [1.17, 0.96, 0.78];
 function sureHair(survey: Survey): { mask: Plane; ample: boolean } {
   const { view, fit, person, oldHair, skinness, shaved, fromFace } = survey;
   const { brightness, redness, roughness } = survey.look;
-  const skin = pixelsIn(skinness, 1000);
+  const skin = pixelsIn(
+    planeOf(view, (i) => skinness[i] * +(fromFace[i] < 0)),
+    1000,
+  );
   const mostRedness = quantileAt(redness, skin, 0.5) - 0.12;
   const leastRoughness = quantileAt(roughness, skin, 0.25);
   // A strip of forehead can be classified as hair. It is as smooth, red and bright as other skin.
-  const [minRedness, minBrightness] = [redness, brightness].map((trait) => quantileAt(trait, skin, 0.1));
+  const minRedness = 0.75 * quantileAt(redness, skin, 0.5);
+  const minBrightness = quantileAt(brightness, skin, 0.1);
   const maxRoughness = quantileAt(roughness, skin, 0.75);
   const isForehead = (i: number): boolean =>
     redness[i] > minRedness && brightness[i] > minBrightness && roughness[i] < maxRoughness;

@@ -6,6 +6,8 @@ import { coarser, shrink } from './resample';
 
 const DIRECTION_COUNT = 24;
 const MIN_STRIPE_COHERENCE = 0.8;
+/** In a smaller share of the picture, one gradient or fold passes for stripes. */
+const MIN_STRIPE_SOURCE_SHARE = 0.15;
 /** The mean squared gradient below which a surface has no direction. */
 const NOISE_ENERGY = 0.003;
 
@@ -85,6 +87,7 @@ export function fillAlongEdges(picture: Picture, hole: Plane, source: Plane, sig
 
 /** The angle, in radians, along which nearly all edges in `source` run: blinds, panelling or a graded wall. */
 export function findStripeAngle(picture: Picture, source: Plane): number | undefined {
+  if (total(source) < MIN_STRIPE_SOURCE_SHARE * source.length) return undefined;
   // Downsampling and blurring remove the grain, which has no direction.
   const half = coarser(picture, 2);
   const mask = shrink(source, picture, half).map(Math.floor);

@@ -24,7 +24,7 @@ export function createRenderPool(threads: number): RenderPool {
       minThreads: threads,
       maxThreads: threads,
       // Rendering makes many short-lived arrays, and a roomy nursery collects them less often.
-      resourceLimits: { maxYoungGenerationSizeMb: 192 },
+      resourceLimits: { maxYoungGenerationSizeMb: 96 },
     });
     return started;
   }

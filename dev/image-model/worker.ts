@@ -1,9 +1,13 @@
 import { readFile } from 'node:fs/promises';
+import sharp from 'sharp';
 import { RECIPES } from '../../art/recipes';
 import { analysePhoto, decodePhoto, restyle, toSharp } from '../preview-renderer';
 import { previewMark } from './mark';
 import { readPrompt } from './read-prompt';
 import type { RenderJob, RenderOutcome } from './render-pool';
+
+// No photo is decoded twice, so the cache would only hold memory.
+sharp.cache(false);
 
 export async function render({ photo, prompt }: RenderJob): Promise<RenderOutcome> {
   const wish = readPrompt(prompt);

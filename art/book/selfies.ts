@@ -44,10 +44,11 @@ const SAMPLE_CAMERA: Camera = {
 
 export async function writeWelcomePair(): Promise<void> {
   const beforeSubject = subjectOf(WELCOME_ROLE, WELCOME_BEFORE);
-  // Both pictures share one model, because a try-on changes nothing but the hair.
+  // Both pictures share one model and one twist, because a try-on changes nothing but the hair.
   const afterSubject = { ...beforeSubject, groom: growHair(WELCOME_AFTER) };
+  const twist = 0;
   const pictures = [beforeSubject, afterSubject].map((subject) =>
-    onBackdrop(drawSubject(subject, WELCOME_CAMERA), { wall: 'coral', motif: 'halo' }),
+    onBackdrop(drawSubject(subject, WELCOME_CAMERA, twist), { wall: 'coral', motif: 'halo' }),
   );
   const [before, after] = await encodeNear(WELCOME_BYTES, await Promise.all(pictures));
   await save(projectFile('assets/welcome/before.webp'), before);

@@ -29,22 +29,22 @@ export const COILS: Record<string, Recipe> = {
       {
         zone: 'rest',
         worn: 'picked',
-        height: { front: 5, top: 5.6, crown: 4.2, temples: 2, sides: 1.8, back: 2.2 },
-        fade: { skin: -14, full: 3 },
+        height: { front: 5, top: 5.6, crown: 4.2, ridge: 3.4, temples: 1.6, sides: 1.3, back: 1.9 },
+        fade: { skin: -13, full: 4 },
         locks: { size: 1.3, definition: 0.85 },
         coilDiameter: 0.5,
       },
     ],
   },
   'hi-top-fade': {
-    colour: '#261e1b',
+    colour: '#2e231e',
     shine: 0.2,
     hairline: 'square',
     sections: [
       {
         zone: 'rest',
         worn: 'picked',
-        height: 0.6,
+        height: { top: 5.2, front: 0.6, corners: 0.6, ridge: 0.6, sides: 0.6, crown: 1.5, back: 0.6 },
         flatTop: 6,
         fade: { skin: -3.5, full: 3 },
         coilDiameter: 0.3,

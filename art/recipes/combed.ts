@@ -3,7 +3,7 @@ import type { Recipe } from '../hair/recipe';
 
 export const COMBED: Record<string, Recipe> = {
   'patent-leather': {
-    colour: '#1f1a1a',
+    colour: '#2d2423',
     shine: 1,
     highlights: 0.2,
     hairline: 'square',
@@ -29,7 +29,7 @@ export const COMBED: Record<string, Recipe> = {
     shine: 0.9,
     highlights: 0.4,
     hairline: 'square',
-    parting: 4.8,
+    parting: -4.8,
     sections: [
       {
         zone: 'top',
@@ -42,7 +42,7 @@ export const COMBED: Record<string, Recipe> = {
         cutLine: { front: 2.5, back: 0 },
         locks: { size: 1.2, definition: 0.15 },
         tousle: 0.05,
-        wave: { length: 4.6, swing: 0.8, depth: 0.12 },
+        wave: { length: 4.6, swing: 0.8, depth: 0.14 },
         frizz: 0.03,
       },
       { zone: 'rest', worn: 'cropped', comb: 'back', length: 3, lift: 22, fade: { skin: -12, full: 3 } },
@@ -168,10 +168,10 @@ export const COMBED: Record<string, Recipe> = {
         worn: 'loose',
         comb: 'back',
         sweep: 0.35,
-        volume: { front: 3.1, top: 2.2, crown: 1.7, sides: 1.5, back: 1.6, nape: 0.9 },
+        volume: { front: 3.1, top: 2.2, crown: 1.6, sides: 1.2, back: 1.3, nape: 0.6 },
         rootLift: 0.85,
         hug: 1,
-        length: { front: 9, top: 8, sides: 5.5, back: 5.5, nape: 3.5 },
+        length: { front: 9, top: 8, sides: 4.5, back: 4.2, nape: 2.6 },
         cutLine: 'hairline',
         choppy: 1.2,
         feather: 1.8,
@@ -254,8 +254,8 @@ export const COMBED: Record<string, Recipe> = {
         worn: 'cropped',
         length: { front: 5.4, top: 5.6, crown: 6.5, ridge: 4.8, temples: 1.4, sides: 2 },
         sweep: -0.4,
-        lift: { front: 40, top: 52, crown: 36, sides: 24 },
-        tipLift: { front: -40, top: 0, crown: -15, sides: -5 },
+        lift: { front: 40, top: 52, crown: 34, ridge: 30, sides: 24, back: 22 },
+        tipLift: { front: -40, top: 0, crown: -30, ridge: -25, sides: -5, back: -20 },
         fade: { skin: -14, full: 2.5 },
         locks: { size: 1.3, definition: 0.6 },
         tousle: 0.55,

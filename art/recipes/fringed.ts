@@ -89,7 +89,7 @@ export const FRINGED: Record<string, Recipe> = {
         volume: { front: 1.8, top: 2.3, crown: 2, sides: 1.2, back: 1.4 },
         rootLift: 0.65,
         hug: 1,
-        length: { front: 7, top: 9.5, ridge: 6.5, back: 8.5 },
+        length: { front: 7, top: 9.5, ridge: 6.5, back: 8 },
         cutLine: { front: 1.2, back: -3.5 },
         choppy: 1.2,
         feather: 1.6,
@@ -97,7 +97,7 @@ export const FRINGED: Record<string, Recipe> = {
         tousle: 0.65,
         wave: { length: 10, swing: 0.3, scatter: 1 },
       },
-      { zone: 'rest', worn: 'cropped', length: { sides: 0.7, back: 1.6, nape: 0.6 }, lift: 34 },
+      { zone: 'rest', worn: 'cropped', length: { sides: 0.5, back: 0.9, nape: 0.4 }, lift: 34 },
     ],
   },
   'natural-mash': {

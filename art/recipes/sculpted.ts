@@ -121,7 +121,7 @@ export const SCULPTED: Record<string, Recipe> = {
         rootLift: 0.6,
         flare: 0.06,
         overShoulders: 0.6,
-        cutLine: -27,
+        cutLine: -29,
         layers: 5,
         choppy: 2,
         feather: 2.5,

@@ -83,7 +83,7 @@ export const SHAGS: Record<string, Recipe> = {
     ],
   },
   'glam-wolf': {
-    colour: '#2b2226',
+    colour: '#342629',
     shine: 0.55,
     highlights: 0.6,
     balayage: 0.5,
@@ -105,10 +105,10 @@ export const SHAGS: Record<string, Recipe> = {
         zone: 'top',
         worn: 'cropped',
         comb: 'down',
-        length: { front: 8.5, top: 9.5, crown: 10, ridge: 10 },
-        lift: { front: 95, top: 88, crown: 80, ridge: 78 },
-        tipLift: { front: -5, top: 15, crown: 5, ridge: -15 },
-        locks: { size: 1.7, definition: 0.66 },
+        length: { front: 7.5, top: 8.5, crown: 8.5, ridge: 8.8 },
+        lift: { front: 90, top: 76, crown: 68, ridge: 70 },
+        tipLift: { front: 5, top: 18, crown: 8, ridge: 0 },
+        locks: { size: 1.4, definition: 0.8 },
         tousle: 1,
       },
       {

@@ -18,7 +18,6 @@ export type Print =
   | 'stripes'
   | 'diagonals'
   | 'bands'
-  | 'pinstripes'
   | 'dots'
   | 'gingham'
   | 'plaid'
@@ -66,7 +65,7 @@ export interface Glasses {
 
 /** Something worn in the hair. */
 export interface Ornament {
-  kind: 'browBand' | 'headband' | 'flower' | 'bow' | 'slides' | 'pearlSlide' | 'star';
+  kind: 'browBand' | 'flower' | 'bow' | 'slides' | 'pearlSlide' | 'star';
   colour: Hex;
   /** In degrees: `around` is 0 at the face and positive to the viewer's right; `up` is 90 on top. */
   at?: readonly [around: number, up: number];

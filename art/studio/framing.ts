@@ -20,6 +20,8 @@ const ASPECT = 4 / 3;
 export const CLOSEST_FRAME = 28;
 /** Hair too long for this frame runs off the bottom, because the face must stay large. */
 export const LONG_HAIR_FRAME = 34.5;
+/** Hair above this y widens `LONG_HAIR_FRAME`, so that its height does not push the ends out of frame. */
+const TALL_HAIR_LEVEL = 12;
 const SIDE_MARGIN = 1.3;
 const BELOW_TIPS = 1;
 const COLLAR_LEVEL = -22;
@@ -56,7 +58,8 @@ function extentOf(hairPoints: Float32Array, pose: Pose): Extent {
 
 function frameWidth({ left, right, top, bottom }: Extent): number {
   const reaching = (level: number): number => (top - level) / (1 - HEADROOM) / ASPECT;
-  const forLength = clamp(reaching(bottom - BELOW_TIPS), CLOSEST_FRAME, LONG_HAIR_FRAME);
+  const maxFrameWidth = LONG_HAIR_FRAME + Math.max(reaching(TALL_HAIR_LEVEL), 0);
+  const forLength = clamp(reaching(bottom - BELOW_TIPS), CLOSEST_FRAME, maxFrameWidth);
   return Math.max(forLength, reaching(COLLAR_LEVEL), right - left + 2 * SIDE_MARGIN);
 }
 

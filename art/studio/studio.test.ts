@@ -27,6 +27,11 @@ describe('frameShots', () => {
     }
   });
 
+  it('keeps the ends in frame when hair is both tall and long', () => {
+    const [camera] = frameShots(hairAt([0, 22, 0], [0, -28, 0]), shotsOf(-14));
+    assert.ok(camera.centreY + 25 * camera.pixelsPerCm < camera.height);
+  });
+
   it('lets very long hair run off the picture, but never tall hair', () => {
     near(centimetresAcross(frameShots(hairAt([0, 10, 0], [0, -70, 0]), shotsOf(-14))[0]), LONG_HAIR_FRAME);
     const [camera] = frameShots(hairAt([0, 32, 0]), shotsOf(-14));

@@ -43,10 +43,14 @@ function enlarged(camera: Camera): Camera {
   };
 }
 
-/** The subject on a clear ground. */
-export function drawSubject({ model, groom }: Subject, camera: Camera): Layer {
+/** The subject on a transparent background. `twist` is the shoulders' yaw relative to the head, in degrees. */
+export function drawSubject(
+  { model, groom }: Subject,
+  camera: Camera,
+  twist = shoulderTwist(groom, camera.yaw),
+): Layer {
   const large = enlarged(camera);
-  const bend = posture(camera, shoulderTwist(groom, camera.yaw));
+  const bend = posture(camera, twist);
   const hair = lightHair({ ...groom, points: warpPoints(groom.points, bend) }, large);
   const { layer, depth } = drawSitter(model, large, bend, hair.shade);
   return shrink(layOver(layer, renderHair(hair, large, { occluder: depth })), camera.width, camera.height);

@@ -48,7 +48,7 @@ export const FORTIES = {
     proportions: { eyeSize: 0.5, chinLength: -0.3, eyeGap: 0.1 },
   },
   leadingMan: {
-    age: 46,
+    age: 42,
     build: 1,
     weight: 0.1,
     skin: SKIN.beige,

@@ -28,7 +28,7 @@ export const EARLY_DECADES: Record<string, Sitting> = {
     coat: { cut: 'blazer', colour: DYE.black },
     neckwear: { kind: 'bowTie', colour: DYE.black, weave: 'satin' },
     beard: 'pencil',
-    set: { yaw: -24, wall: 'sand' },
+    set: { yaw: 22, wall: 'sand' },
   },
   'pin-curl-set': {
     person: 'grandeDame',
@@ -42,10 +42,10 @@ export const EARLY_DECADES: Record<string, Sitting> = {
     person: 'leadingMan',
     smile: 'wry',
     top: { cut: 'buttonedShirt', colour: DYE.white },
-    coat: { cut: 'blazer', colour: DYE.navy, print: 'pinstripes' },
+    coat: { cut: 'blazer', colour: DYE.navy, weave: 'tweed' },
     neckwear: { kind: 'tie', colour: DYE.wine, print: 'dots' },
     beard: 'pencil',
-    set: { yaw: -22, wall: 'steel' },
+    set: { yaw: 18, wall: 'steel' },
   },
   'tapered-centre-part': {
     person: 'scholar',

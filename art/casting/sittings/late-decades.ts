@@ -91,7 +91,6 @@ export const LATE_DECADES: Record<string, Sitting> = {
     person: 'freckledBoy',
     smile: 'grin',
     top: { cut: 'openShirt', colour: DYE.orange, print: 'bands', ink: DYE.navy, collar: DYE.white },
-    necklace: 'chain',
     set: { yaw: -18, wall: 'sky' },
   },
   'emo-fringe': {

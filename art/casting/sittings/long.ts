@@ -40,7 +40,7 @@ export const LONG: Record<string, Sitting> = {
     hair: HAIR.darkBrown,
     smile: 'parted',
     top: { cut: 'vee', colour: DYE.white },
-    makeUp: MAKE_UP.nude,
+    makeUp: MAKE_UP.bronze,
     necklace: 'pendant',
     set: { yaw: -10, wall: 'lilac', motif: 'window' },
   },

@@ -89,7 +89,7 @@ export const PLAYFUL: Record<string, Sitting> = {
     set: { yaw: -10, wall: 'mint' },
   },
   'bunny-ears': {
-    person: 'freckledGirl',
+    person: 'sunnyGirl',
     smile: 'parted',
     top: { cut: 'crew', colour: DYE.turquoise, print: 'daisies', collar: DYE.white },
     makeUp: MAKE_UP.gloss,

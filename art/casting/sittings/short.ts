@@ -72,7 +72,7 @@ export const SHORT: Record<string, Sitting> = {
   },
   'feathered-crop': {
     person: 'sprightly',
-    smile: 'grin',
+    smile: 'parted',
     top: { cut: 'openShirt', colour: DYE.cobalt },
     makeUp: MAKE_UP.rose,
     earrings: 'pearls',

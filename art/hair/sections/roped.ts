@@ -66,7 +66,7 @@ function loc(spine: Path, thickness: number, seed: number): Wisp[] {
 /** Each ply of so thin a braid is a single wisp. */
 function boxBraid(spine: Path, thickness: number, seed: number): Wisp[] {
   const fine = withStep(spine, thickness * 0.32);
-  const spread = thickness * PLY_RADIUS * 0.9;
+  const spread = thickness * PLY_RADIUS * 0.72;
   return plies(fine, framesOf(fine, bodyNormal(fine[0])), (t) => thickness * mix(1.1, 0.85, t), seed).map(
     (path, ply) => ({
       path,

@@ -26,7 +26,6 @@ export const PRINTS: Record<Print, Pattern> = {
   stripes: (_u, v) => stripe(v, 1.9, 0.7),
   diagonals: (u, v) => stripe(u + v, 6, 1.3),
   bands: (_u, v) => stripe(v, 5, 2.5),
-  pinstripes: (u) => 0.6 * stripe(u, 1.2, 0.1),
   dots: scattered(2.3, (radius) => within(radius, 0.5)),
   gingham: (u, v) => 0.5 * (stripe(u, 1.8, 0.9) + stripe(v, 1.8, 0.9)),
   plaid: (u, v) =>

@@ -1,18 +1,6 @@
 /** Things worn in the hair. They are fitted to the outline of whatever hair has been grown. */
 import { ellipsoidDistance } from '../../scene/head';
-import {
-  cross,
-  DEGREE,
-  length2,
-  length3,
-  ramp,
-  scale,
-  TAU,
-  trace,
-  unit,
-  UP,
-  type Vec3,
-} from '../../scene/maths';
+import { cross, DEGREE, length2, length3, scale, TAU, trace, unit, UP, type Vec3 } from '../../scene/maths';
 import type { Ornament } from '../look';
 import { clothMaterial } from '../materials/cloth';
 import { enamel, GOLD, PEARL } from '../materials/polish';
@@ -90,14 +78,6 @@ export function ornamentParts(ornament: Ornament, hair: Field): Part[] {
       return [
         band(hair, (_x, y, z) => 0.75 - Math.abs(y - 2.6 - 0.14 * z), ribbon(ornament)),
         pinned(hair, [48, 20], jewel, PEARL),
-      ];
-    case 'headband':
-      return [
-        band(
-          hair,
-          (_x, y, z) => 1.3 * ramp(-7, 2, y) - 0.1 - Math.abs(0.9 * z - 0.44 * y - 1.2),
-          ribbon(ornament),
-        ),
       ];
     case 'flower':
       return [pinned(hair, at, petals, ribbon(ornament)), pinned(hair, at, stamens, GOLD)];

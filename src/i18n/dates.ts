@@ -6,6 +6,8 @@ const FORMATS = {
   time: { hour: 'numeric', minute: '2-digit' },
   weekday: { weekday: 'long', day: 'numeric', month: 'long' },
   date: { day: 'numeric', month: 'long', year: 'numeric' },
+  dateTime: { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' },
+  dayInTokyo: { day: 'numeric', month: 'long', timeZone: 'Asia/Tokyo' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 /** Making a formatter is slow on Android, and History asks once a row. */

@@ -1,20 +1,6 @@
 import { FREE_PER_MONTH, PACK_CREDITS } from '@contract/limits';
+import { formatDate } from './dates';
 import { defineMessages } from './define';
-
-const DAY: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'long' };
-const DAY_IN_TOKYO: Intl.DateTimeFormatOptions = { ...DAY, timeZone: 'Asia/Tokyo' };
-const FULL_DATE: Intl.DateTimeFormatOptions = { ...DAY, year: 'numeric' };
-const MOMENT: Intl.DateTimeFormatOptions = {
-  day: 'numeric',
-  month: 'short',
-  hour: 'numeric',
-  minute: '2-digit',
-};
-
-const en = (at: string, format: Intl.DateTimeFormatOptions): string =>
-  new Intl.DateTimeFormat('en-GB', format).format(new Date(at));
-const ja = (at: string, format: Intl.DateTimeFormatOptions): string =>
-  new Intl.DateTimeFormat('ja-JP', format).format(new Date(at));
 
 export const STORE = defineMessages(
   {
@@ -24,7 +10,8 @@ export const STORE = defineMessages(
       title: 'Try-ons left',
       share: (left: number, allowance: number): string => `${left} of ${allowance}`,
       noPlus: 'None',
-      returnsOn: (at: string): string => `Free try-ons return on ${en(at, DAY_IN_TOKYO)}, Tokyo time`,
+      returnsOn: (at: string): string =>
+        `Free try-ons return on ${formatDate(at, 'dayInTokyo', 'en')}, Tokyo time`,
       returnsMonthly: `You get ${FREE_PER_MONTH} free try-ons every month`,
       stale: "We couldn't check your balance just now. This is the last one we know.",
     },
@@ -47,8 +34,8 @@ export const STORE = defineMessages(
     },
     plus: {
       name: 'Forelock Plus',
-      activeUntil: (at: string): string => `Active until ${en(at, FULL_DATE)}`,
-      endedOn: (at: string): string => `Ended on ${en(at, FULL_DATE)}`,
+      activeUntil: (at: string): string => `Active until ${formatDate(at, 'date', 'en')}`,
+      endedOn: (at: string): string => `Ended on ${formatDate(at, 'date', 'en')}`,
       closed: 'Not active, and no longer on sale',
       restore: 'Restore Plus',
     },
@@ -62,7 +49,7 @@ export const STORE = defineMessages(
         recoveredIn: 'Credits recovered',
         recoveredOut: 'Moved to another device',
       },
-      when: (at: string): string => en(at, MOMENT),
+      when: (at: string): string => formatDate(at, 'dateTime', 'en'),
       showMore: 'Show more',
       emptyTitle: 'No activity yet',
       empty: 'Try-ons, refunds and purchases will be listed here.',
@@ -79,7 +66,7 @@ export const STORE = defineMessages(
       title: '試着できる回数',
       share: (left, allowance) => `${left}/${allowance}`,
       noPlus: 'なし',
-      returnsOn: (at) => `無料分は${ja(at, DAY_IN_TOKYO)}（日本時間）に戻ります`,
+      returnsOn: (at) => `無料分は${formatDate(at, 'dayInTokyo', 'ja')}（日本時間）に戻ります`,
       returnsMonthly: `毎月${FREE_PER_MONTH}回まで無料で試せます`,
       stale: '最新の残り回数を確認できませんでした。前回の内容を表示しています。',
     },
@@ -102,8 +89,8 @@ export const STORE = defineMessages(
     },
     plus: {
       name: 'Forelock Plus',
-      activeUntil: (at) => `${ja(at, FULL_DATE)}まで有効`,
-      endedOn: (at) => `${ja(at, FULL_DATE)}に終了しました`,
+      activeUntil: (at) => `${formatDate(at, 'date', 'ja')}まで有効`,
+      endedOn: (at) => `${formatDate(at, 'date', 'ja')}に終了しました`,
       closed: '未加入です。新規受付は終了しました。',
       restore: 'Plusを復元',
     },
@@ -117,7 +104,7 @@ export const STORE = defineMessages(
         recoveredIn: '回数を引き継ぎ',
         recoveredOut: '別の端末へ引き継ぎ',
       },
-      when: (at) => ja(at, MOMENT),
+      when: (at) => formatDate(at, 'dateTime', 'ja'),
       showMore: 'もっと見る',
       emptyTitle: '履歴はまだありません',
       empty: '試着・返却・購入の記録がここに並びます。',

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { createNodeBackend, memoryKeychain } from '../../dev/commands/node-backend';
-import { SELFIE, type App } from '../support/app';
+import type { App } from '../support/app';
+import { SELFIE } from '../support/drawn-photos';
 import { serveTestSite } from '../support/site';
 import { buyPack, enterRecoveryCode, openAs, restorePlus } from '../support/store';
 import type { Scenes } from './scene';

@@ -1,6 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-
-export const SELFIE = 'dev/samples/long-hair-woman.jpg';
+import { SELFIE } from './drawn-photos';
 
 type Point = { x: number; y: number };
 

@@ -2,7 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import initSqlJs, { type Database } from 'sql.js';
 import { EMPTY_DRAFT } from '../../src/utils/card-draft';
-import { SELFIE, type App } from './app';
+import type { App } from './app';
+import { SELFIE } from './drawn-photos';
 
 export interface Entry {
   styleId?: string;

@@ -10,7 +10,6 @@ export const VerifyRequestSchema = v.object({
   receipt: v.pipe(v.string(), v.nonEmpty(), v.maxLength(24_000)),
 });
 export type VerifyRequest = v.InferOutput<typeof VerifyRequestSchema>;
-export type ProductId = VerifyRequest['productId'];
 
 /** After any outcome but `pending`, the app may finish the transaction with the store. */
 export const VerifyResponseSchema = v.object({
@@ -29,7 +28,6 @@ export type RecoveryCode = v.InferOutput<typeof RecoveryCodeSchema>;
 
 /** `purchase/recover` takes the code as it was typed: case, width, spaces and hyphens do not matter. */
 export const RecoverRequestSchema = v.object({ code: v.pipe(v.string(), v.maxLength(200)) });
-export type RecoverRequest = v.InferOutput<typeof RecoverRequestSchema>;
 
 /** The code follows the credits, so it also serves for the next phone. */
 export const RecoverResponseSchema = v.object({ moved: v.number(), quota: QuotaSchema });

@@ -15,14 +15,16 @@ const LETTERS: Record<string, [path: string, advance: number]> = {
 
 const TEXT = 'Preview renderer';
 const PILL = { width: 194, height: 32, padding: 14, baseline: 23 };
-const SHARE_OF_SHORT_SIDE = 0.24;
+const SHARE_OF_SHORT_SIDE = 0.21;
+/** The centre of the mark, as a fraction of the picture's height. */
+const CENTRE_Y_RATIO = 0.68;
 
-/** A small label saying that no AI made the picture. It sits at the bottom centre, clear of the app's corner labels. */
-export function previewMark(picture: { width: number; height: number }): OverlayOptions {
+/** A small label saying that no AI made the picture. It runs up the right edge, clear of the app's labels and buttons. */
+export function createPreviewMark(picture: { width: number; height: number }): OverlayOptions {
   const scale = (SHARE_OF_SHORT_SIDE * Math.min(picture.width, picture.height)) / PILL.width;
-  const width = Math.ceil(PILL.width * scale);
-  const height = Math.ceil(PILL.height * scale);
-  const margin = Math.round(height / 2);
+  const width = Math.ceil(PILL.height * scale);
+  const height = Math.ceil(PILL.width * scale);
+  const margin = Math.round(width / 2);
 
   let pen = PILL.padding;
   let strokes = '';
@@ -31,13 +33,15 @@ export function previewMark(picture: { width: number; height: number }): Overlay
     strokes += `<path transform="translate(${pen} ${PILL.baseline})" d="${path}"/>`;
     pen += advance;
   }
-  const drawing = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${PILL.width} ${PILL.height}">
-    <rect width="${PILL.width}" height="${PILL.height}" rx="${PILL.height / 2}" fill-opacity="0.5"/>
-    <g fill="none" stroke="#fff" stroke-width="1.8" stroke-linecap="round" stroke-linejoin="round">${strokes}</g>
+  const drawing = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${PILL.height} ${PILL.width}">
+    <g transform="translate(0 ${PILL.width}) rotate(-90)">
+      <rect width="${PILL.width}" height="${PILL.height}" rx="${PILL.height / 2}" fill-opacity="0.5"/>
+      <g fill="none" stroke="#fff" stroke-width="1.8" stroke-linecap="round" stroke-linejoin="round">${strokes}</g>
+    </g>
   </svg>`;
   return {
     input: Buffer.from(drawing),
-    left: Math.round((picture.width - width) / 2),
-    top: picture.height - height - margin,
+    left: picture.width - width - margin,
+    top: Math.round(CENTRE_Y_RATIO * picture.height - height / 2),
   };
 }

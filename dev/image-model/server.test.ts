@@ -7,7 +7,7 @@ import { HAIR_COLOURS } from '../../supabase/functions/_shared/contract/hair-col
 import { editPhoto } from '../../supabase/functions/generate/image-model';
 import { buildPrompt } from '../../supabase/functions/generate/prompt';
 import { createReference, MAX_HAIR_SSIM, measureSimilarity, MIN_FACE_SSIM } from '../model-check/similarity';
-import { previewMark } from './mark';
+import { createPreviewMark } from './mark';
 import { readPrompt } from './read-prompt';
 import { startImageModel } from './server';
 
@@ -23,10 +23,15 @@ describe('readPrompt', () => {
   });
 });
 
-it('places the preview mark at the bottom centre', async () => {
-  const { input, left, top } = previewMark({ width: 768, height: 1024 });
-  const { width } = await sharp(input).metadata();
-  assert.ok(Math.abs(left + width / 2 - 384) <= 1 && top > 950, `left ${left}, top ${top}`);
+describe('the preview mark on a 768×1024 picture', async () => {
+  const { input, left, top } = createPreviewMark({ width: 768, height: 1024 });
+  const { width, height } = await sharp(input).metadata();
+
+  it('is vertical', () => assert.ok(height > 4 * width, `${width}×${height}`));
+
+  it('is just inside the right edge', () => assert.ok(left > 720 && left + width < 768, `left ${left}`));
+
+  it('is centred at 68% of the height', () => assert.ok(Math.abs(top + height / 2 - 696) <= 1, `top ${top}`));
 });
 
 describe("the stand-in, called by the server's own client", async () => {

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { RECIPES } from '../../art/recipes';
 import { analysePhoto, decodePhoto, restyle, toSharp } from '../preview-renderer';
-import { previewMark } from './mark';
+import { createPreviewMark } from './mark';
 import { readPrompt } from './read-prompt';
 import type { RenderJob, RenderOutcome } from './render-pool';
 
@@ -18,7 +18,7 @@ export async function render({ photo, prompt }: RenderJob): Promise<RenderOutcom
   if (!analysis) return { code: 'no_face', message: 'There is no face in the image.' };
 
   const after = restyle(analysis, RECIPES[wish.styleId], wish.swatch);
-  const marked = toSharp(after).composite([previewMark(after)]);
+  const marked = toSharp(after).composite([createPreviewMark(after)]);
   return { jpeg: await marked.jpeg({ quality: 93, chromaSubsampling: '4:4:4' }).toBuffer() };
 }
 

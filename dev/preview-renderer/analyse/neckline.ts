@@ -75,7 +75,7 @@ function findSkinHull(
   const throat = collar.flatMap(([out, level]): Point[] => [
     [out, level - 0.3],
     [out * 0.8, Math.min(level - 1.8, chin - 1)],
-    [out * 1.9, fit.eyeLevel],
+    [out * 1.45, fit.eyeLevel],
   ]);
   // Where hair hides the neckline, it is taken to be an ordinary round one.
   const scoop = collar

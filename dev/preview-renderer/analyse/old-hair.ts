@@ -6,6 +6,7 @@ import type { FaceRegion } from './face-region';
 import { hasLongHair, type Flank } from './flanks';
 import { findHangingHair } from './hanging-hair';
 import { edgeAt } from './head-fit';
+import { addLooseEnds } from './loose-ends';
 import type { Evidence, SkinAndHair } from './skin';
 import { shapesIn, valueAt } from './view';
 
@@ -52,7 +53,9 @@ export function findOldHair(
     const isSideburn = fromFace[i] < 0.2 && skinness[i] < 0.4;
     return +(person[i] > 0.3 && onFace[i] < 0.5 && (onEar[i] < 0.5 || isSideburn));
   });
-  const hanging = hasLongHair(flanks) ? findHangingHair(evidence, parts, flanks, open) : open;
+  const hanging = hasLongHair(flanks)
+    ? addLooseEnds(evidence, parts, findHangingHair(evidence, parts, flanks, open))
+    : open;
   const neckEdges = ears.map((ear, index) => findNeckEdge(evidence, parts, face, ear, flanks[index]));
 
   /** Only what stands outside the line of the neck goes: short hair inside that line passes for shadow. */

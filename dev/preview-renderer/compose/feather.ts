@@ -1,4 +1,4 @@
-/** Real hair thins out where it meets the face, so skin shows between its strands. An opaque edge reads as a wig. */
+/** Real hair thins out where it meets the face and the backdrop, which show between its strands. An opaque edge reads as a wig. */
 import { clamp, ramp } from '../../../art/scene/maths';
 import { FEATURES, marksAt } from '../analyse/head-fit';
 import type { Survey } from '../analyse/survey';
@@ -25,10 +25,10 @@ export function featherHairline(
   // A parting or a clipped scalp shows skin too, but it has roots and is no edge.
   const bareSkin = planeOf(view, (i) => +(headDistance[i] < -0.2 && coverage[i] < 0.28 && roots[i] < 0.4));
   const skinDistance = blur(distanceTo(bareSkin, view), view, 1);
-  const coarseWeights = planeOf(
-    view,
-    (i) => ramp(FEATHER_WIDTH_CM, -0.2, skinDistance[i] / view.perCm) * ramp(0, -0.4, headDistance[i]),
-  );
+  const coarseWeights = planeOf(view, (i) => {
+    if (headDistance[i] > 0) return ramp(0.98, 0.55, coverage[i]) * ramp(0.2, 0.7, headDistance[i]);
+    return ramp(FEATHER_WIDTH_CM, -0.2, skinDistance[i] / view.perCm) * ramp(0, -0.4, headDistance[i]);
+  });
   const weights = carry(coarseWeights, view, target);
 
   // The engine keeps hair off the standard head's eyes, which are not exactly where the person's are.

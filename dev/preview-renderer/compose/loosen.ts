@@ -7,7 +7,7 @@ import { isBraided, isCurled } from './style-traits';
 const STRANDS_PER_TUFT = 4;
 const LOCK_SIZE_CM = 2;
 /** The largest displacement at each scale, in cm. `clump` moves all layers of a fringe alike, which opens gaps through them. */
-const AMPLITUDE = { mass: 0.36, lock: 0.55, clump: 0.3, tuft: 1 };
+const AMPLITUDE = { mass: 0.36, lock: 0.55, clump: 0.45, tuft: 1 };
 /** Curls look carved unless this share of their strands wanders off on its own. */
 const CURL_FRIZZ = { share: 0.16, amplitude: 0.8, frequency: 0.5 };
 /** Hair is held by its root for about this many cm. */

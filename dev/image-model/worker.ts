@@ -1,10 +1,16 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { RECIPES } from '../../art/recipes';
-import { analysePhoto, decodePhoto, restyle, toSharp } from '../preview-renderer';
+import { analysePhoto, decodePhoto, restyle, runWithKernelCaching, toSharp } from '../preview-renderer';
 import { createPreviewMark } from './mark';
 import { readPrompt } from './read-prompt';
 import type { RenderJob, RenderOutcome } from './render-pool';
+
+/** Code that is optimised during the first job is specific to its closures, so only a second job fills the kernel cache. */
+const WARM_UP_JOBS = [
+  { sample: 'bob-woman', prompt: '"Flapper bob"' },
+  { sample: 'long-hair-woman', prompt: '"Classic side part"' },
+];
 
 // No photo is decoded twice, so the cache would only hold memory.
 sharp.cache(false);
@@ -22,8 +28,10 @@ export async function render({ photo, prompt }: RenderJob): Promise<RenderOutcom
   return { jpeg: await marked.jpeg({ quality: 93, chromaSubsampling: '4:4:4' }).toBuffer() };
 }
 
-/** One whole try-on loads the networks, and lets the compiler find the hot loops. */
+/** Try-ons of the drawn samples load the networks, and let the compiler optimise the hot loops. */
 export async function warmUp(): Promise<void> {
-  const photo = await readFile(new URL('../samples/long-hair-woman.jpg', import.meta.url));
-  await render({ photo, prompt: '"Flapper bob"' });
+  for (const { sample, prompt } of WARM_UP_JOBS) {
+    const photo = await readFile(new URL(`../samples/${sample}.jpg`, import.meta.url));
+    await runWithKernelCaching(() => render({ photo, prompt }));
+  }
 }

@@ -9,7 +9,7 @@ const COMPRESSION_RATIO = 0.45;
 const HEADROOM_TOLERANCE = 1.15;
 /** Below these scales a style is no longer recognisable, so it is cropped by the frame instead. */
 const MIN_SCALE = { tie: 0.68, pile: 0.7, spike: 0.55, coils: 0.8 };
-const MIN_SCALE_BY_SHAPE: Partial<Record<Tie['shape'], number>> = { heart: 0.52, horn: 0.45, longEar: 0.4 };
+const MIN_SCALE_BY_SHAPE: Partial<Record<Tie['shape'], number>> = { heart: 0.52, bow: 0.55, longEar: 0.48 };
 /** In degrees. A lower tie adds nothing to the height of a style. */
 const MIN_TOP_TIE_ELEVATION = 40;
 const CURL_PITCH_SCALE = 1.35;

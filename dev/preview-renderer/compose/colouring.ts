@@ -7,7 +7,9 @@ import { luma, toDisplay, toLinear } from '../raster/colour';
 import { planeOf, rgbOf, type Plane, type Rgb } from '../raster/plane';
 
 /** Hair shades itself, so on a head it is darker, warmer and a little duller than its swatch. */
-const WORN = { depth: 0.46, saturation: 0.76 };
+const WORN = { depth: 0.46, saturation: 0.72 };
+/** Linear. Any darker, and black hair shows no strands. */
+const MIN_DYE_LUMINANCE = 0.008;
 /** Log gains of red, green and blue for light that has bounced off skin. */
 const WARMTH = [0.05, -0.05, -0.14];
 /** How strongly hair follows the left-to-right gradient of light on the face. */
@@ -18,9 +20,15 @@ export function selectTone(look: PhotoLook, swatch?: string): HairTone {
   if (!swatch) return look.ownHair.tone;
   const bytes = Buffer.from(swatch.slice(1), 'hex');
   const dye = rgbOf((c) => toLinear(bytes[c] / 255));
+  const depth = Math.max(WORN.depth, MIN_DYE_LUMINANCE / luma(...dye));
   return toneOfColour(
     rgbOf(
-      (c) => WORN.depth * mix(luma(...dye), dye[c], WORN.saturation) * Math.exp(WARMTH[c]) * look.light[c],
+      (c) =>
+        depth *
+        luma(...dye) *
+        (dye[c] / luma(...dye)) ** WORN.saturation *
+        Math.exp(WARMTH[c]) *
+        look.light[c],
     ),
   );
 }
@@ -54,7 +62,7 @@ export function colourDrift({ survey, look, plate }: PhotoAnalysis, target: View
   );
   const shading = planeOf(view, (i) => {
     const sideLight = SIDE_LIGHT_GAIN * plate.complexion.sideLight * clamp(u[i] / 7, -1.2, 1.2);
-    const faceShadow = 0.55 * ramp(2, 0.2, fromFace[i]) * ramp(-0.8, 0, fromFace[i]) * ramp(3, -2, v[i]);
+    const faceShadow = 0.7 * ramp(2.4, 0.2, fromFace[i]) * ramp(-0.8, 0, fromFace[i]) * ramp(3, -2, v[i]);
     // The engine lights from above, and most portraits are lit from the front.
     const crownShadow = 0.4 * ramp(4, 11, v[i]);
     const falloff = 0.3 * ramp(-8, -22, v[i]);

@@ -26,7 +26,7 @@ export function growWornHair({ survey, look }: PhotoAnalysis, recipe: Recipe, to
     shine: mix(0.35, 1, recipe.shine ?? 0.5) * mix(1, 0.62, paleness),
   };
   const grown = cullOccludedStrands(growHair(wornRecipe, { density: DENSITY }), camera);
-  const groom = thinHairline(subdivideStubble(grown), recipe, survey.features.bearded);
+  const groom = thinHairline(subdivideStubble(grown), recipe, survey);
   loosenStrands(groom, recipe);
   return applyLowlights(groom, tone, look.ownHair.tone);
 }

@@ -9,9 +9,13 @@ export function isCurled({ sections }: Recipe): boolean {
   return sections.some((section) => 'curl' in section || section.worn === 'pinned');
 }
 
+export function isCoiled({ sections }: Recipe): boolean {
+  return sections.some(({ worn }) => worn === 'picked');
+}
+
 /** Curls, coils and braids, which are recognised by the shadows between their locks. */
 export function isTextured(recipe: Recipe): boolean {
-  return isBraided(recipe) || isCurled(recipe) || recipe.sections.some(({ worn }) => worn === 'picked');
+  return isBraided(recipe) || isCurled(recipe) || isCoiled(recipe);
 }
 
 export function isFlatTop({ sections }: Recipe): boolean {

@@ -39,7 +39,7 @@ function shownBody({ view, person, ears, fit }: Survey, head: Plane, fromHair: P
 }
 
 export function mapBody(survey: Survey, fromHair: Plane): BodyMap {
-  const { view, figure, flanks } = survey;
+  const { view, figure, flanks, person } = survey;
   const { u, perCm } = view;
   const head = shapesIn(view, ...survey.head);
   const fromNeck = fromShapes(view, figure.neck);
@@ -52,7 +52,7 @@ export function mapBody(survey: Survey, fromHair: Plane): BodyMap {
     (i) => shown[i] * +(!hangs[i] || fromModel[i] < 0 || fromHair[i] > (fromNeck[i] < 2 ? 0.8 : 0.4)),
   );
   const whole = planeOf(view, (i) =>
-    Math.max(believed[i], hangs[i] * +(fromModel[i] < 0 && fromHair[i] < 1.2)),
+    Math.max(believed[i], hangs[i] * +(fromModel[i] < 0 && fromHair[i] < 1.2 && person[i] > 0.1)),
   );
   const [crisp, rounded] = [0.2, 0.5].map((sigma) => blur(whole, view, sigma * perCm));
   return {

@@ -45,7 +45,7 @@ export function computeClothRelief({ view }: Survey, { fromModel, fromNeckline, 
     const folds = 0.14 * (crease - 0.35) + 0.03 * noise3(foldPosition / 0.7, v[i] / 3, 0, 16);
     const topLight = 0.1 * evaluateRidge(fromModel[i] + 1, 3) * ramp(0.5, 4, fromNeckline[i]);
     const hem =
-      0.08 * evaluateRidge(fromNeckline[i] - 0.7, 0.5) - 0.1 * evaluateRidge(fromNeckline[i] - 1.3, 0.35);
+      0.035 * evaluateRidge(fromNeckline[i] - 0.7, 0.5) - 0.07 * evaluateRidge(fromNeckline[i] - 1.3, 0.35);
     return weight * (folds + topLight + hem);
   });
 }

@@ -2,6 +2,8 @@ import { mix, ramp } from '../../../art/scene/maths';
 import { hasLongHair } from '../analyse/flanks';
 import type { Survey } from '../analyse/survey';
 import { areaOf, carry, fromBroadParts, paintView, type View } from '../analyse/view';
+import { lumaPlane } from '../raster/colour';
+import { measureCornerStrength } from '../raster/corners';
 import { blur, connectedTo, distanceTo } from '../raster/filters';
 import { membraneFill } from '../raster/membrane';
 import { pixelsIn, planeOf, quantileAt, type Picture, type Plane } from '../raster/plane';
@@ -15,6 +17,7 @@ import { quilt } from './texture';
 const NECK_SHADE = 0.9;
 /** In display values. Even black cloth reflects this much, which is what shows its folds. */
 const CLOTH_SHEEN = 0.25;
+const MIN_BEAD_CORNER_STRENGTH = 0.03;
 
 /** The skin that shows on the neck and chest, except where it lies deep in the old hair's shadow. */
 function findBareNeck({ view, skinness }: Survey, { tone }: Complexion, body: BodyMap): Plane {
@@ -72,6 +75,22 @@ function wornAtNeck(
   );
 }
 
+/** Beads and chain links beside the old hair, which would otherwise fade into the repainted skin. */
+function findBeads({ view, fromFace }: Survey, { fromHair, fromNeckline, fromModel }: BodyMap): Plane {
+  const corners = measureCornerStrength(lumaPlane(view), view, 0.25 * view.perCm);
+  const beads = planeOf(view, (i) => {
+    const isOnChest = fromNeckline[i] < 1.5 && fromModel[i] < 0 && fromFace[i] > 0.5;
+    // On bare skin, the hair mask often spills onto a necklace of a similar colour.
+    const minHairDistance = fromNeckline[i] < -0.8 ? -0.8 : 0.1;
+    return +(isOnChest && fromHair[i] > minHairDistance && corners[i] > MIN_BEAD_CORNER_STRENGTH);
+  });
+  return connectedTo(
+    beads,
+    planeOf(view, (i) => +(fromHair[i] > 2.5)),
+    view,
+  );
+}
+
 /** The share of the photo that stays. It fades slowly into plain cloth and skin, and quickly into anything with a shape. */
 function keptOfPhoto(
   survey: Survey,
@@ -108,8 +127,14 @@ function keptOfPhoto(
   });
   const stained = blur(wisps, view, 0.25 * view.perCm);
   const worn = wornAtNeck(survey, body, bare);
+  const beads = findBeads(survey, body);
   const kept = planeOf(view, (i) => {
-    if (!hangs[i] || worn[i] || (accessories[i] && fromNeckline[i] > 0.3 && survey.skinness[i] < 0.3))
+    if (
+      !hangs[i] ||
+      worn[i] ||
+      beads[i] ||
+      (accessories[i] && fromNeckline[i] > 0.3 && survey.skinness[i] < 0.3)
+    )
       return 1;
     return (
       ramp(0.3, 1, fromSpoilt[i] / feather[i]) *

@@ -11,9 +11,11 @@ appWindow.cover();
 export default function RootLayout(): ReactElement {
   return (
     <AppFrame>
-      <Stack screenOptions={{ headerShown: false }}>
+      {/* The full-screen back swipe, which iOS 26 enables by default, would compete with the pagers. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="(drawer)" />
         <Stack.Screen name="welcome" options={{ animation: 'none' }} />
+        <Stack.Screen name="generating" options={{ gestureEnabled: false }} />
       </Stack>
     </AppFrame>
   );

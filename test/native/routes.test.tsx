@@ -1,12 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { impactAsync } from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
 import { act, screen } from 'expo-router/testing-library';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { keepLastPhoto } from '@/services/photo/last-photo';
 import * as records from '@/services/records';
 import { useProfile } from '@/stores/profile';
+import { useTryOn } from '@/stores/try-on';
 import { device } from './mocks/device';
-import { addTryOn, storedFile } from './support/records';
+import { addTryOn, plainJpeg, storedFile } from './support/records';
 import { findText, pressButton, renderRoutes, waitUntil } from './support/screen';
 
 const mockAfter = readFileSync('dev/samples/bob-woman.jpg');
@@ -22,6 +24,7 @@ const mockQuota = {
 let mockCrash = false;
 
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(async () => {}), ImpactFeedbackStyle: {} }));
+jest.mock('expo-keep-awake');
 jest.mock('@/config/settings', () => ({ BACKEND_SETTINGS: { url: 'set', anonKey: 'set' } }));
 jest.mock('@/services/network', () => ({
   isOnline: async () => true,
@@ -99,6 +102,16 @@ test('a try-on runs from a style to its Result', async () => {
   const [generation] = await records.listGenerations(1);
   expect(generation.styleId).toBe('wolf-cut');
   expect(storedFile(generation.afterPath).equals(mockAfter)).toBe(true);
+});
+
+test('the screen stays awake while a try-on is running', async () => {
+  const order = { styleId: 'afro', colour: 'keep', photo: await plainJpeg('grey') };
+  useTryOn.setState({ attempt: { id: 'running', order, phase: 'working', stage: 'styling', sent: 1 } });
+  jest.mocked(useKeepAwake).mockClear();
+  launchApp('/generating');
+  await findText('Styling your hair');
+
+  expect(useKeepAwake).toHaveBeenCalled();
 });
 
 test('a long press shows Before, with haptics, until it ends', async () => {

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Platform, Text, type TextProps } from 'react-native';
 import { TYPEFACES, type Weight } from '@/config/fonts';
 import { PALETTES, type ColourToken } from '@/config/theme';
 import { useLanguage } from '@/hooks/use-messages';
 import { px } from '@/services/export';
 import type { Language } from '@/types/language';
+
+/** Android rounds font sizes up to whole pixels, so a floating-point error could add one. */
+const FONT_SIZE_EPSILON = Platform.OS === 'android' ? 0.01 : 0;
 
 export interface ExportTextProps extends TextProps {
   /** In pixels of the exported picture. */
@@ -28,7 +31,7 @@ export function ExportText({
 }: ExportTextProps): ReactElement {
   const appLanguage = useLanguage();
   const look = {
-    fontSize: px(size),
+    fontSize: px(size - FONT_SIZE_EPSILON),
     lineHeight: px(Math.round(size * leading)),
     color: PALETTES.light[colour],
   };

@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StoredPicture } from '@/components/history/stored-picture';
-import { Sheet } from '@/components/ui/sheet';
+import { Sheet, waitForSheetDismissal } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useLookName } from '@/hooks/use-look-name';
@@ -58,20 +58,24 @@ export function ExportSheet({ generation, action, exporter, onClose }: ExportShe
     { path: afterPath, label: t.afterPicture(nameOf(generation)) },
   ];
 
-  function send(picture: () => Promise<string | null>): void {
+  function exportPicture(getPictureUri: () => Promise<string | null>): void {
     onClose();
-    if (action) void exporter[action](picture);
+    if (action) void exporter[action](() => waitForSheetDismissal().then(getPictureUri));
   }
 
   return (
     <>
       <Sheet open={action !== null} title={t[action ?? 'save']} onClose={onClose}>
         <View className="w-full max-w-sm flex-row gap-3 self-center">
-          <Option label={t.afterOnly} paths={[afterPath]} onPress={() => send(() => files.uri(afterPath))} />
+          <Option
+            label={t.afterOnly}
+            paths={[afterPath]}
+            onPress={() => exportPicture(() => files.uri(afterPath))}
+          />
           <Option
             label={t.beforeAndAfter}
             paths={[beforePath, afterPath]}
-            onPress={() => send(collage.current!.capture)}
+            onPress={() => exportPicture(collage.current!.capture)}
           />
         </View>
       </Sheet>

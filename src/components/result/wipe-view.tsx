@@ -67,7 +67,7 @@ export function WipeView({ current, showsBefore, onHold, ...view }: PageProps): 
         >
           <View
             accessible
-            role="slider"
+            accessibilityRole="adjustable"
             aria-label={t.wipeHandle}
             aria-valuemin={0}
             aria-valuemax={100}

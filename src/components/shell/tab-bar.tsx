@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/icon';
+import { TAB_ROLE } from '@/components/ui/tab-role';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useMessages } from '@/hooks/use-messages';
@@ -39,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={current}
             onPress={open}
             className="min-h-[52px] flex-1 items-center justify-center gap-0.5"

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Quota } from '@contract/quota';
 import { ListRow } from '@/components/ui/list-row';
@@ -11,11 +11,23 @@ import { PlusRow } from './plus-row';
 import { RecoverSheet } from './recover-sheet';
 import { RecoveryCodeSheet } from './recovery-code-sheet';
 
-export function PurchasesSection({ quota }: { quota: Quota | null }): ReactElement {
+export type PurchasesSheet = 'code' | 'recover';
+
+interface PurchasesSectionProps {
+  quota: Quota | null;
+  openSheet: PurchasesSheet | null;
+  onOpenSheet: (sheet: PurchasesSheet) => void;
+  onCloseSheet: () => void;
+}
+
+export function PurchasesSection({
+  quota,
+  openSheet,
+  onOpenSheet,
+  onCloseSheet,
+}: PurchasesSectionProps): ReactElement {
   const t = useMessages(STORE);
   const { code, recover } = useMessages(PURCHASE);
-  const [sheet, setSheet] = useState<'code' | 'recover' | null>(null);
-  const close = (): void => setSheet(null);
   return (
     <View className="gap-2">
       <SectionHeader title={t.purchases} className="pb-1" />
@@ -26,7 +38,7 @@ export function PurchasesSection({ quota }: { quota: Quota | null }): ReactEleme
           tint="credit"
           label={code.title}
           detail={code.row}
-          onPress={() => setSheet('code')}
+          onPress={() => onOpenSheet('code')}
         />
       )}
       <ListRow
@@ -34,10 +46,10 @@ export function PurchasesSection({ quota }: { quota: Quota | null }): ReactEleme
         tint="info"
         label={recover.title}
         detail={recover.row}
-        onPress={() => setSheet('recover')}
+        onPress={() => onOpenSheet('recover')}
       />
-      <RecoveryCodeSheet open={sheet === 'code'} onClose={close} />
-      <RecoverSheet open={sheet === 'recover'} onClose={close} />
+      <RecoveryCodeSheet open={openSheet === 'code'} onClose={onCloseSheet} />
+      <RecoverSheet open={openSheet === 'recover'} onClose={onCloseSheet} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { styleText } from '@/catalogue/styles';
 import type { Style } from '@/catalogue/types';
@@ -15,7 +15,7 @@ import { ActivitySection } from './activity-section';
 import { BalanceCard } from './balance-card';
 import { BalanceNotices } from './balance-notices';
 import { PackTile } from './pack-tile';
-import { PurchasesSection } from './purchases-section';
+import { PurchasesSection, type PurchasesSheet } from './purchases-section';
 import { RecoveryCodeSheet } from './recovery-code-sheet';
 import { WaitingStyle } from './waiting-style';
 
@@ -30,6 +30,7 @@ export function StoreScreen({ wanted }: StoreScreenProps): ReactElement {
   const language = useLanguage();
   const quota = useFreshQuota();
   const { step, dismiss } = usePurchase();
+  const [openSheet, setOpenSheet] = useState<PurchasesSheet | null>(null);
   useEffect(() => dismiss, [dismiss]);
 
   const style = wanted && { id: wanted.id, name: styleText(wanted, language).name };
@@ -39,6 +40,12 @@ export function StoreScreen({ wanted }: StoreScreenProps): ReactElement {
   function carryOn(): void {
     dismiss();
     if (style) router.dismissTo(`/style/${style.id}`);
+  }
+
+  // iOS presents one Modal at a time, so a pack that arrives while `openSheet` is set gets only its toast.
+  function closeSheet(): void {
+    dismiss();
+    setOpenSheet(null);
   }
 
   return (
@@ -52,10 +59,15 @@ export function StoreScreen({ wanted }: StoreScreenProps): ReactElement {
         <BalanceNotices />
         <PackTile />
       </View>
-      <PurchasesSection quota={quota} />
+      <PurchasesSection
+        quota={quota}
+        openSheet={openSheet}
+        onOpenSheet={setOpenSheet}
+        onCloseSheet={closeSheet}
+      />
       <ActivitySection />
       <RecoveryCodeSheet
-        open={step === 'added'}
+        open={step === 'added' && openSheet === null}
         title={packAdded}
         closeLabel={resumeLabel}
         onClose={carryOn}

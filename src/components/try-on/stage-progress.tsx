@@ -4,6 +4,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useMessages } from '@/hooks/use-messages';
+import { useScreenWakeLock } from '@/hooks/use-screen-wake-lock';
 import { TRY_ON } from '@/i18n/try-on';
 import { STAGES, type Stage } from '@/stores/try-on';
 import { classNames } from '@/utils/class-names';
@@ -13,6 +14,8 @@ export function StageProgress({ stage, sent }: { stage: Stage; sent: number }): 
   const t = useMessages(TRY_ON);
   const { title, message } = t.working[stage];
   useAnnouncement(title);
+  // Auto-lock would suspend the app and lose the response.
+  useScreenWakeLock();
   return (
     <View className="gap-5">
       <View role="status" className="gap-1">

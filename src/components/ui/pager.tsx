@@ -60,8 +60,10 @@ export function Pager<T>({
         setMoving(false);
         onIndexChange(settled);
       }}
-      renderItem={({ item, index: place }) => (
-        <View style={{ flex: 1, pointerEvents: moving ? 'none' : 'auto' }}>{renderPage(item, place)}</View>
+      renderItem={({ item, index: pageIndex }) => (
+        <View collapsable={false} style={{ flex: 1, pointerEvents: moving ? 'none' : 'auto' }}>
+          {renderPage(item, pageIndex)}
+        </View>
       )}
     />
   );

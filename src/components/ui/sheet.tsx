@@ -11,6 +11,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/config/theme';
+import { afterPaint } from '@/hooks/after-paint';
 import { useMessages } from '@/hooks/use-messages';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { COMMON } from '@/i18n/common';
@@ -70,7 +71,6 @@ function Panel({ title, onClose, footer, children }: Omit<SheetProps, 'open'>): 
 
 export function Sheet({ open, ...panel }: SheetProps): ReactElement | null {
   const { top } = useSafeAreaInsets();
-  // With no closing animation it is gone before a share sheet or picker opens, which iOS requires.
   if (!open) return null;
   return (
     <Modal
@@ -94,4 +94,9 @@ export function Sheet({ open, ...panel }: SheetProps): ReactElement | null {
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/** Await this between closing a Sheet and opening native UI. iOS must first dismiss the Sheet's Modal. */
+export function waitForSheetDismissal(): Promise<void> {
+  return new Promise((resolve) => afterPaint(resolve));
 }

@@ -6,9 +6,10 @@ export interface TransportOptions extends TransferOptions {
   timeoutMs: number;
 }
 
-function unanswered(error: unknown): AppError {
+function toTransportError(error: unknown, deadline: number): AppError {
   if (isCancel(error)) return new AppError({ kind: 'cancelled' });
-  const timedOut = isAxiosError(error) && error.code === AxiosError.ETIMEDOUT;
+  // Android reports a timeout as a generic network error, so `deadline` is checked as well.
+  const timedOut = (isAxiosError(error) && error.code === AxiosError.ETIMEDOUT) || Date.now() >= deadline;
   // An axios error holds the photo and the token, so it is not passed on as the cause.
   return new AppError({ kind: timedOut ? 'timeout' : 'unreachable' });
 }
@@ -22,6 +23,7 @@ export function refusedWith(status: number): AppError {
 /** A `fetch` for the SDK, carried by axios, which can report an upload's progress. */
 export function axiosFetch({ timeoutMs, signal, onUploadProgress }: TransportOptions): typeof fetch {
   return async (url, init) => {
+    const deadline = Date.now() + timeoutMs;
     try {
       const answer = await axios<string>(String(url), {
         method: init?.method,
@@ -40,7 +42,7 @@ export function axiosFetch({ timeoutMs, signal, onUploadProgress }: TransportOpt
       const headers = { 'content-type': String(answer.headers['content-type']) };
       return new Response(answer.data, { status: answer.status, headers });
     } catch (error) {
-      throw unanswered(error);
+      throw toTransportError(error, deadline);
     }
   };
 }

@@ -80,7 +80,6 @@ export const ICON_NAMES = [
   'plus',
   'ruler',
   'send-outline',
-  'share-variant-outline',
   'shield-alert-outline',
   'shield-check-outline',
   'shield-lock-outline',

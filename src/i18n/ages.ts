@@ -35,7 +35,7 @@ export const AGES = defineMessages(
       },
       '50plus': {
         title: 'At 50 and beyond',
-        tagline: 'Please yourself.',
+        tagline: 'Wear what you love.',
         introduction:
           'Silver takes a sharp line beautifully, and nobody has to go short. These are kind to finer, drier hair.',
         tip: 'Go easy on the thinning scissors. Fuller ends and a little lift at the crown make hair look thicker.',
@@ -47,35 +47,35 @@ export const AGES = defineMessages(
     tipTitle: 'サロンでのひとこと',
     groups: {
       teens: {
-        title: '10代のあなたへ',
+        title: '10代の\nあなたへ',
         tagline: '髪はまた伸びる。試してみよう。',
         introduction: '学校にも部活にも寝坊した朝にも強いスタイルと、自分らしさを探すためのスタイル。',
         tip: '校則があれば最初に伝えて、帰る前にセットの仕方を教えてもらいましょう。',
       },
       '20s': {
-        title: '20代のあなたへ',
+        title: '20代の\nあなたへ',
         tagline: '自分の定番を見つける。',
         introduction: 'ばっさりカットも、初めてのパーマも、就職面接も。すべてが一度にやってくる年ごろです。',
         tip: '3か月後にどうなるか聞いてみましょう。伸びてもきれいなカットなら、通う回数は半分に。',
       },
       '30s': {
-        title: '30代のあなたへ',
+        title: '30代の\nあなたへ',
         tagline: '手間はカットに任せる。',
         introduction: '好みは決まってきたけれど、時間は足りない。忙しい朝でもきちんと見えるスタイルです。',
         tip: '朝にかけられる時間を正直に伝えて、乾かすだけで決まる形に切ってもらいましょう。',
       },
       '40s': {
-        title: '40代のあなたへ',
-        tagline: '形と、ふんわり感と、艶。',
+        title: '40代の\nあなたへ',
+        tagline: 'ふんわり、艶やか。',
         introduction: '髪質や生え際が変わり始めるころ。その変化を生かし、似合う位置にボリュームを作ります。',
         tip: '分け目を変える相談を。1〜2cmずらすだけで根元が立ち、白髪の見え方も変わります。',
       },
       '50plus': {
-        title: '50代からのあなたへ',
+        title: '50代からの\nあなたへ',
         tagline: '好きな髪を、好きなように。',
         introduction:
-          'グレイヘアには端正なラインがよく映えます。短くする決まりもありません。細く乾きやすい髪にやさしいスタイルです。',
-        tip: 'すきすぎないようお願いを。毛先の厚みとトップの高さで、髪は豊かに見えます。',
+          'グレイヘアには端正なラインがよく映えます。短くする決まりもありません。細く乾燥しやすい髪にやさしいスタイルです。',
+        tip: '「すきすぎないで」と伝えましょう。毛先の厚みとトップの高さで、髪は豊かに見えます。',
       },
     },
   },

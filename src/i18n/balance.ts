@@ -24,10 +24,10 @@ export const BALANCE = defineMessages(
   {
     summary: summary({
       plus: (left) => `Plus ${left}`,
-      free: (left) => `無料あと${left}/${FREE_PER_MONTH}回`,
-      pack: (left) => `パック${left}`,
+      free: (left) => `無料あと${left}回`,
+      pack: (left) => `パック${left}回`,
     }),
-    left: (count) => `あと${count}回試せます`,
+    left: (count) => `残り${count}回`,
     opensStore: (balance) => `${balance}。ストアを開く`,
     packAdded: `${PACK_CREDITS}回分を追加しました`,
   },

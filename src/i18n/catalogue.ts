@@ -3,12 +3,12 @@ import { defineMessages } from './define';
 export const CATALOGUE = defineMessages(
   {
     search: 'Search styles',
-    searchHint: 'Try “bob”, “fringe” or “80s”',
+    searchHint: 'Try “bob” or “80s”',
     tags: 'Style tag',
     allTags: 'All',
     unisexIncluded: (count: string) => `${count}, unisex included`,
     anyoneCanWear: 'Tags only suggest. Anyone can wear any style.',
-    showOtherTags: (count: number) => `Show ${count} more from other tags`,
+    showOtherTags: (count: number) => `Show ${count} from other tags`,
     facets: { category: 'Category', era: 'Era', ageGroup: 'Age group', family: 'Shape', length: 'Length' },
     any: 'Any',
     favourites: 'Favourites',
@@ -28,7 +28,7 @@ export const CATALOGUE = defineMessages(
     allTags: 'すべて',
     unisexIncluded: (count) => `${count}（ユニセックス含む）`,
     anyoneCanWear: 'タグは目安です。どのスタイルも自由に選べます。',
-    showOtherTags: (count) => `ほかのタグの${count}件も見る`,
+    showOtherTags: (count) => `ほかのタグの${count}件を見る`,
     facets: { category: 'カテゴリー', era: '時代', ageGroup: '年齢', family: '形', length: '長さ' },
     any: '指定なし',
     favourites: 'お気に入り',

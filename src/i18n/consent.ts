@@ -36,7 +36,7 @@ export const CONSENT = defineMessages(
     },
     reference: {
       title: '結果は参考イメージです',
-      text: 'AIによる画像のため実際とは異なる場合があり、仕上がりを保証しません。',
+      text: 'AIによる画像のため実際とは異なる場合があり、仕上がりを保証するものではありません。',
     },
     agree: '同意する',
     decline: '同意せずに見るだけ',

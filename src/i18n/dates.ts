@@ -3,10 +3,10 @@ import type { Language } from '@/types/language';
 const LOCALES: Record<Language, string> = { en: 'en-GB', ja: 'ja-JP' };
 
 const FORMATS = {
-  time: { hour: 'numeric', minute: '2-digit' },
+  time: { hour: '2-digit', minute: '2-digit' },
   weekday: { weekday: 'long', day: 'numeric', month: 'long' },
   date: { day: 'numeric', month: 'long', year: 'numeric' },
-  dateTime: { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' },
+  dateTime: { day: 'numeric', month: 'short', hour: '2-digit', minute: '2-digit' },
   dayInTokyo: { day: 'numeric', month: 'long', timeZone: 'Asia/Tokyo' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

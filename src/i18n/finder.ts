@@ -6,6 +6,7 @@ export const FINDER = defineMessages(
     promise:
       'The Finder goes only by your wishes. It never looks at your photo, and never judges face shape or age.',
     length: 'Length',
+    veryShortLabel: 'Very short',
     mood: 'Mood',
     moodHint: 'Choose as many as you like',
     time: 'Styling time',
@@ -22,6 +23,7 @@ export const FINDER = defineMessages(
     heading: 'どんな髪型にしたい？',
     promise: 'ご希望だけをもとに提案します。写真は使わず、顔の形や年齢を判定することもありません。',
     length: '長さ',
+    veryShortLabel: 'ベリー\nショート',
     mood: '雰囲気',
     moodHint: 'いくつでも選べます',
     time: 'セットの時間',

@@ -3,7 +3,7 @@ import { defineMessages } from './define';
 export const GROWTH = defineMessages(
   {
     title: 'Can my hair do it?',
-    invitation: 'Tell us your length once, and every style will say.',
+    invitation: 'Tell us your length once to check any style.',
     question: 'How long is your hair now?',
     basis: 'We go by your answer and average growth of 1.25 cm a month. Nothing is judged from a photo.',
     today: 'Possible today',

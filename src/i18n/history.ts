@@ -22,7 +22,7 @@ export const HISTORY = defineMessages(
   {
     empty: {
       title: 'まだ試着がありません',
-      message: '試したスタイルはこの端末に残ります。見比べたり、美容室で見せたりできます。',
+      message: '試したスタイルはこの端末に残ります。\n見比べたり、美容室で見せたりできます。',
     },
     today: '今日',
     yesterday: '昨日',

@@ -84,7 +84,7 @@ export const PHOTO_REFUSALS = defineMessages(
     photoUnreadable: {
       title: '写真を読み込めません',
       message:
-        'ファイルの破損、ダウンロードの未完了、またはこの端末で開けない形式の可能性があります。JPEG・PNG・WebPに対応しています。',
+        'ファイルが壊れているか、ダウンロード中か、未対応の形式の可能性があります。JPEG・PNG・WebPに対応しています。',
     },
     camera: {
       title: 'カメラの許可が必要です',

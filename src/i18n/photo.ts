@@ -53,7 +53,7 @@ export const PHOTO = defineMessages(
     checkingDetail: 'この端末の中だけで行います。',
     yourPhoto: 'あなたの写真',
     ready: 'この写真で試せます',
-    framed: '顔に合わせて調整済み',
+    framed: '自動調整済み',
     lastPhoto: '前回の写真',
     forget: '前回の写真を削除',
     forgetFailed: '写真を削除できませんでした。もう一度お試しください。',

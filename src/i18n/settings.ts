@@ -46,7 +46,7 @@ export const SETTINGS = defineMessages(
       review: '内容を確認して同意',
     },
     storage: '使用中の容量',
-    tries: (count) => `この端末に試着${count}件`,
+    tries: (count) => `試着${count}件を保存中`,
     preferences: '表示',
     language: '言語',
     appearance: '外観',
@@ -61,7 +61,7 @@ export const SETTINGS = defineMessages(
       label: '履歴と写真をすべて削除',
       title: 'すべて削除しますか？',
       message:
-        'Forelock内の試着結果、オーダーカード、写真をこの端末からすべて削除します。元には戻せません。クレジットと、写真ライブラリに保存した画像は残ります。',
+        'Forelock内の試着結果、オーダーカード、写真をこの端末からすべて削除します。元には戻せません。残り回数と、写真ライブラリに保存した画像は残ります。',
       confirm: 'すべて削除する',
       done: '履歴と写真を削除しました',
     },

@@ -21,7 +21,7 @@ export const SHELL = defineMessages(
     },
   },
   {
-    tagline: '次の髪型に、会いに行こう',
+    tagline: '次の髪型に、\n会いに行こう',
     tabs: { index: 'ホーム', styles: 'スタイル', finder: 'さがす', history: '履歴' },
     openMenu: 'メニューを開く',
     closeMenu: 'メニューを閉じる',
@@ -34,7 +34,7 @@ export const SHELL = defineMessages(
     notFound: { title: 'ページが見つかりません', message: 'このリンク先のページは存在しません。' },
     crash: {
       title: '問題が発生しました',
-      message: '予期しないエラーが起きました。保存済みの写真とクレジットに影響はありません。',
+      message: '予期しないエラーが起きました。保存済みの写真と残り回数に影響はありません。',
     },
   },
 );

@@ -11,7 +11,7 @@ export const STORE = defineMessages(
       share: (left: number, allowance: number): string => `${left} of ${allowance}`,
       noPlus: 'None',
       returnsOn: (at: string): string =>
-        `Free try-ons return on ${formatDate(at, 'dayInTokyo', 'en')}, Tokyo time`,
+        `Free try-ons return on ${formatDate(at, 'dayInTokyo', 'en')}, Japan\u00A0time`,
       returnsMonthly: `You get ${FREE_PER_MONTH} free try-ons every month`,
       stale: "We couldn't check your balance just now. This is the last one we know.",
     },
@@ -66,11 +66,11 @@ export const STORE = defineMessages(
       title: '試着できる回数',
       share: (left, allowance) => `${left}/${allowance}`,
       noPlus: 'なし',
-      returnsOn: (at) => `無料分は${formatDate(at, 'dayInTokyo', 'ja')}（日本時間）に戻ります`,
+      returnsOn: (at) => `無料分は${formatDate(at, 'dayInTokyo', 'ja')}（日本時間）にリセット`,
       returnsMonthly: `毎月${FREE_PER_MONTH}回まで無料で試せます`,
       stale: '最新の残り回数を確認できませんでした。前回の内容を表示しています。',
     },
-    paused: { title: '生成を一時停止中', message: 'まもなく再開します。残り回数はそのまま残ります。' },
+    paused: { title: '生成を一時停止中', message: 'まもなく再開します。残り回数は減りません。' },
     waiting: {
       title: '残り回数がありません',
       message: (style) => `パックを追加すると、すぐに「${style}」に戻れます。`,
@@ -79,7 +79,7 @@ export const STORE = defineMessages(
     pack: {
       name: `生成 +${PACK_CREDITS}回`,
       terms: '買い切りです。自動更新も有効期限もありません。',
-      order: '無料分を使い切ってから使われます',
+      order: '無料分が先に使われます',
       refunds: '生成に失敗しても回数は減りません',
       buy: (price) => `${price}で購入`,
       buyUnpriced: '価格を確認して購入',

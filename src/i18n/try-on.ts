@@ -8,12 +8,12 @@ export const TRY_ON = defineMessages(
     paused: 'Generation paused',
     pausedNote: 'Try-ons will be back soon. Your credits are safe.',
     unavailable: 'Try-ons are unavailable',
-    unavailableNote: 'This build has no server. You can still browse every style.',
+    unavailableNote: 'This version is for browsing only.',
     yourPhoto: 'Your photo',
     stages: { sending: 'Sending', styling: 'Styling', saving: 'Saving' },
     working: {
       sending: { title: 'Sending your photo', message: 'It is used for this try-on only, and is not kept.' },
-      styling: { title: 'Styling your hair', message: 'This can take up to a minute.' },
+      styling: { title: 'Styling your hair', message: 'This can take up to a minute. Keep the app open.' },
       saving: { title: 'Saving your new look', message: 'It stays on this device.' },
     },
     credit: {
@@ -44,7 +44,7 @@ export const TRY_ON = defineMessages(
       },
       unavailable: {
         title: 'Try-ons are unavailable',
-        message: 'This build has no server. You can still browse every style.',
+        message: 'This version is for browsing only.',
       },
       paused: {
         title: 'Generation paused',
@@ -84,24 +84,27 @@ export const TRY_ON = defineMessages(
   },
   {
     tryStyle: 'このスタイルを試す',
-    costHint: 'クレジットを1回分使います',
+    costHint: '1回分を使います',
     paused: '生成を一時停止中',
-    pausedNote: 'まもなく再開します。クレジットはそのまま残ります。',
+    pausedNote: 'まもなく再開します。残り回数は減りません。',
     unavailable: '試着は利用できません',
-    unavailableNote: 'このビルドにはサーバーがありません。スタイルは自由に見られます。',
+    unavailableNote: 'このバージョンは閲覧専用です。',
     yourPhoto: 'あなたの写真',
     stages: { sending: '送信', styling: 'スタイリング', saving: '保存' },
     working: {
       sending: { title: '写真を送信しています', message: 'この試着だけに使い、保存はしません。' },
-      styling: { title: 'スタイリングしています', message: '最長で1分ほどかかります。' },
+      styling: {
+        title: 'スタイリングしています',
+        message: '最長で1分ほどかかります。このままお待ちください。',
+      },
       saving: { title: '仕上がりを保存しています', message: 'この端末だけに保存されます。' },
     },
     credit: {
-      unused: 'クレジットは使われていません。',
-      refunded: 'クレジットは使われていません。',
-      checking: 'クレジットを確認しています…',
-      unknown: 'クレジットをまだ確認できていません。オンラインに戻りしだい確認します。',
-      spent: `クレジットを1回分使いました。送信済みの画像の返却は、月${LATE_REFUNDS_PER_MONTH}回までです。`,
+      unused: '回数は減っていません。',
+      refunded: '回数は減っていません。',
+      checking: '残り回数を確認しています…',
+      unknown: '残り回数をまだ確認できていません。オンラインに戻りしだい確認します。',
+      spent: `1回分を使いました。送信済みの画像の返却は、月${LATE_REFUNDS_PER_MONTH}回までです。`,
     },
     unfinished: (credit) => `前回の試着は完了しませんでした。${credit}`,
     steps: {
@@ -124,7 +127,7 @@ export const TRY_ON = defineMessages(
       },
       unavailable: {
         title: '試着は利用できません',
-        message: 'このビルドにはサーバーがありません。スタイルは自由に見られます。',
+        message: 'このバージョンは閲覧専用です。',
       },
       paused: {
         title: '生成を一時停止中',
@@ -151,7 +154,7 @@ export const TRY_ON = defineMessages(
         message: '今回は画像を作れませんでした。もう一度試すと、うまくいくことがあります。',
       },
       noCredits: {
-        title: 'クレジットがありません',
+        title: '残り回数がありません',
         message: '無料分は来月に戻ります。今すぐパックを追加することもできます。',
       },
       rateLimited: {

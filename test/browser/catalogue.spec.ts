@@ -69,7 +69,7 @@ test('the tag is remembered everywhere, and never locks a style away', async ({ 
 
   await expect(page).toHaveURL('/styles');
   await expect(radio(app, "Men's")).toBeChecked();
-  await app.button('Show 1 more from other tags').click();
+  await app.button('Show 1 from other tags').click();
   await listed(app).toEqual(['low-chignon']);
 });
 

@@ -22,8 +22,10 @@ export const VARIANTS = (['en', 'ja'] as const).flatMap((language) =>
 
 /** Changes the device around the page and takes its picture. Gives what the audit found. */
 export async function capture(page: Page, variant: (typeof VARIANTS)[number], path: string, audit: boolean) {
-  await page.setViewportSize(variant.viewport);
+  // Chromium drops the media query's change event if a render reads the query first, so wait for it.
   await page.emulateMedia({ colorScheme: variant.scheme });
+  await page.locator(variant.scheme === 'dark' ? 'html.dark' : 'html:not(.dark)').waitFor();
+  await page.setViewportSize(variant.viewport);
   await page.evaluate((language) => {
     Object.defineProperty(navigator, 'languages', { value: [language], configurable: true });
     dispatchEvent(new Event('languagechange'));

@@ -2,6 +2,7 @@
 import { mkdir, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+import { ensureChromium } from '../support/prerequisites';
 import { resetStack } from '../support/reset-stack';
 import { startWorld } from '../support/world';
 import { capture, VARIANTS } from './capture';
@@ -24,6 +25,7 @@ const allAreas = (await readdir(import.meta.dirname)).flatMap(
   (file) => file.match(/^(.+)\.scenes\.ts$/)?.[1] ?? [],
 );
 
+ensureChromium();
 const world = await startWorld();
 try {
   await mkdir(join(values.out, 'sheets'), { recursive: true });

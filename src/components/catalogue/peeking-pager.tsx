@@ -25,7 +25,7 @@ export function PeekingPager<T>({
   renderPage,
 }: PeekingPagerProps<T>): ReactElement {
   const { width } = useViewport();
-  const pageWidth = width * share;
+  const pageWidth = Math.round(width * share);
 
   if (!usePainted()) {
     return (

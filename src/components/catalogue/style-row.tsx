@@ -4,6 +4,7 @@ import type { Style } from '@/catalogue/types';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useStyleText } from '@/hooks/use-style-text';
+import { useIsNarrowViewport } from '@/hooks/use-viewport';
 import { openStyle } from './links';
 import { StyleMarks } from './style-marks';
 import { StylePicture } from './style-picture';
@@ -19,6 +20,7 @@ interface StyleRowProps {
 
 export function StyleRow({ hairstyle, rank, children }: StyleRowProps): ReactElement {
   const { name } = useStyleText(hairstyle);
+  const isNarrow = useIsNarrowViewport();
   return (
     <Touchable
       testID={`style-${hairstyle.id}`}
@@ -26,7 +28,7 @@ export function StyleRow({ hairstyle, rank, children }: StyleRowProps): ReactEle
       className="flex-row-reverse items-center gap-3.5 rounded-card border border-line bg-surface p-2"
     >
       <View className="flex-1 py-1 pr-1">
-        <Text variant="action" weight="bold">
+        <Text variant={isNarrow ? 'body' : 'action'} weight="bold">
           {rank === undefined ? name : `${rank}. ${name}`}
         </Text>
         <StyleTag hairstyle={hairstyle} />

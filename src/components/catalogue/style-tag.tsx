@@ -11,8 +11,8 @@ export const GENDER_TINTS: Record<Gender, Tint> = { men: 'info', women: 'accent'
 export function StyleTag({ hairstyle: { gender, era } }: { hairstyle: Style }): ReactElement {
   const terms = useMessages(STYLE_TERMS);
   return (
-    <Text variant="caption" tone="muted">
-      <Text variant="caption" weight="semibold" tone={GENDER_TINTS[gender]}>
+    <Text variant="caption" maxFontSizeMultiplier={1.5} tone="muted">
+      <Text variant="caption" maxFontSizeMultiplier={1.5} weight="semibold" tone={GENDER_TINTS[gender]}>
         {terms.gender[gender]}
       </Text>
       {era !== null && ` · ${terms.era(era)}`}

@@ -85,7 +85,7 @@ export function StylesScreen(): ReactElement {
             <TagControl />
             {shown.length > 0 && (
               <View className="min-h-11 flex-row items-center gap-3">
-                <Text role="status" variant="small" tone="muted" className="flex-1">
+                <Text role="status" variant="small" tone="muted" className="flex-1 py-2">
                   {withUnisex ? t.unisexIncluded(count) : count}
                 </Text>
                 {narrowed && (
@@ -101,10 +101,10 @@ export function StylesScreen(): ReactElement {
         }
         footer={
           <>
+            <OtherTags hidden={hiddenByTag} />
             {shown.length === 0 && (
               <View role="status">{ready ? <NoStyles onClear={clear} /> : <LoadingState />}</View>
             )}
-            <OtherTags hidden={hiddenByTag} />
           </>
         }
       />

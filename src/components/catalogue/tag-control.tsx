@@ -35,7 +35,7 @@ export function OtherTags({ hidden }: { hidden: number }): ReactElement | null {
   const setTag = usePreferences((preferences) => preferences.setTag);
   if (hidden === 0) return null;
   return (
-    <View className="items-center gap-2 pb-6 pt-2">
+    <View className="items-center gap-2 py-4">
       <Button compact variant="outline" label={t.showOtherTags(hidden)} onPress={() => setTag('all')} />
       <Text variant="caption" tone="muted" className="text-center">
         {t.anyoneCanWear}

@@ -23,7 +23,7 @@ export function AgePoster({ group, children }: { group: AgeGroup; children?: Rea
             {tagline}
           </Text>
         </View>
-        <PictureFan styles={styles} className="w-[48%] max-w-56" />
+        <PictureFan styles={styles} className="w-[44%] max-w-56" />
       </View>
       {children}
     </Poster>

@@ -48,7 +48,10 @@ export function Poster({ collection, className, children }: ThemedProps): ReactE
     return tokenOverrides({ canvas: ground, ink, muted: ink, primary: ink, 'on-primary': ground });
   }, [collection]);
   return (
-    <View className={classNames('overflow-hidden rounded-card bg-canvas', className)} style={tokens}>
+    <View
+      className={classNames('overflow-hidden rounded-card border border-ink/15 bg-canvas', className)}
+      style={tokens}
+    >
       {children}
     </View>
   );

@@ -46,9 +46,9 @@ export function ErasScreen({ era }: { era: Era }): ReactElement {
         />
       }
     >
-      <Poster collection={era} className="gap-3 p-5">
+      <Poster collection={era} className="gap-1.5 px-5 pb-5 pt-4">
         <View className="flex-row items-center gap-2">
-          <View role="heading" aria-level={2} className="flex-1">
+          <View className="flex-1">
             <Text
               weight="bold"
               maxFontSizeMultiplier={1}
@@ -63,10 +63,12 @@ export function ErasScreen({ era }: { era: Era }): ReactElement {
                 {t.decadeSuffix}
               </Text>
             </Text>
-            <Text variant="title">{title}</Text>
           </View>
-          <Motif of={era} size={84} />
+          <Motif of={era} size={68} />
         </View>
+        <Text role="heading" aria-level={2} variant="title">
+          {title}
+        </Text>
         <Text>{introduction}</Text>
       </Poster>
     </CollectionPage>

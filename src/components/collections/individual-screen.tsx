@@ -9,7 +9,7 @@ import { StyleTag } from '@/components/catalogue/style-tag';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { COLLECTION_COLOURS } from '@/config/collection-colours';
-import { useMessages } from '@/hooks/use-messages';
+import { useLanguage, useMessages } from '@/hooks/use-messages';
 import { useStyleText } from '@/hooks/use-style-text';
 import { COLLECTIONS } from '@/i18n/collections';
 import { STYLE_TERMS } from '@/i18n/style-terms';
@@ -54,6 +54,7 @@ function Cutting({ hairstyle, place }: { hairstyle: Style; place: number }): Rea
 export function IndividualScreen(): ReactElement {
   const t = useMessages(COLLECTIONS);
   const terms = useMessages(STYLE_TERMS);
+  const language = useLanguage();
   return (
     <CollectionPage
       collection="individual"
@@ -69,7 +70,10 @@ export function IndividualScreen(): ReactElement {
             aria-level={2}
             variant="display"
             maxFontSizeMultiplier={1}
-            className="flex-1 uppercase leading-[38px] tracking-tighter"
+            className={classNames(
+              'flex-1 uppercase tracking-tighter',
+              language === 'ja' ? 'text-[28px] leading-9' : 'leading-[38px]',
+            )}
           >
             {t.taglines.individual}
           </Text>

@@ -43,7 +43,7 @@ export function PlayfulScreen({ category }: { category: 'fun' | 'creative' }): R
     >
       <Poster collection={category} className="gap-2 rounded-bar p-5">
         <Motif of={category} size={52} className="absolute left-3 top-4 -rotate-12" />
-        <Motif of={category} size={44} className="absolute right-3 top-24 rotate-12" />
+        <Motif of={category} size={44} className="absolute right-2 top-4 rotate-12" />
         <PictureFan
           styles={styles.filter((style) => style.isCreative)}
           className="w-2/3 max-w-72 self-center"

@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ERAS, type Era } from '@/catalogue/types';
+import { TAB_ROLE } from '@/components/ui/tab-role';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { posterColours } from '@/config/collection-colours';
@@ -44,7 +45,7 @@ export function Timeline({ era, onChange }: { era: Era; onChange: (era: Era) => 
           return (
             <Touchable
               key={stop}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={current}
               aria-label={terms.era(stop)}
               onPress={() => onChange(stop)}
@@ -53,8 +54,11 @@ export function Timeline({ era, onChange }: { era: Era; onChange: (era: Era) => 
             >
               <View className="h-7 justify-center">
                 <View
-                  className={classNames('rounded-full', current ? 'h-7 w-7 border-8' : 'h-4 w-4 border-4')}
-                  style={{ borderColor: ground, backgroundColor: ink }}
+                  className={classNames(
+                    'rounded-full',
+                    current ? 'h-7 w-7 border-8 border-primary bg-on-primary' : 'h-4 w-4 border-4',
+                  )}
+                  style={!current && { borderColor: ground, backgroundColor: ink }}
                 />
               </View>
               <Text

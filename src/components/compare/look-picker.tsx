@@ -42,7 +42,7 @@ export function LookPicker({ looks, onToggle, onClose }: LookPickerProps): React
       }
     >
       <Text role="status" tone="muted">
-        {isEmpty ? t.noEarlierLooks : t.pickerHint(looks.length, MOST_LOOKS)}
+        {isEmpty ? t.noEarlierLooks : t.pickerHint(looks.length - 1, MOST_LOOKS - 1)}
       </Text>
       <View className="gap-2">
         {others.map((other) => {

@@ -42,18 +42,20 @@ export function WelcomeScreen(): ReactElement {
     <Screen backdrop header={null} contentClassName="gap-4 pb-2">
       <View className="flex-row flex-wrap items-center gap-x-3">
         <Wordmark />
-        {(['privacy', 'terms'] as const).map((page) => (
-          <Touchable
-            key={page}
-            role="link"
-            onPress={() => router.push(`/about/${page}`)}
-            className="items-center justify-center"
-          >
-            <Text variant="small" className="underline">
-              {t[page]}
-            </Text>
-          </Touchable>
-        ))}
+        <View className="flex-row gap-3">
+          {(['privacy', 'terms'] as const).map((page) => (
+            <Touchable
+              key={page}
+              role="link"
+              onPress={() => router.push(`/about/${page}`)}
+              className="items-center justify-center"
+            >
+              <Text variant="small" className="underline">
+                {t[page]}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
       </View>
       <View className="gap-1">
         <Text role="heading" variant="heading" className="text-[30px] leading-9">

@@ -56,6 +56,7 @@ interface LengthChoiceProps {
 }
 
 function LengthChoice({ length, selected, onPress }: LengthChoiceProps): ReactElement {
+  const { veryShortLabel } = useMessages(FINDER);
   const terms = useMessages(STYLE_TERMS);
   return (
     <Touchable
@@ -69,7 +70,7 @@ function LengthChoice({ length, selected, onPress }: LengthChoiceProps): ReactEl
     >
       <LengthFigure length={FIGURES[length]} size={52} />
       <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.4} className="text-center">
-        {terms.length[length]}
+        {length === 'veryShort' ? veryShortLabel : terms.length[length]}
       </Text>
       {selected && (
         <View className="absolute -right-1.5 -top-1.5 h-5 w-5 items-center justify-center rounded-full bg-primary">

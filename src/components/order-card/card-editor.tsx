@@ -83,19 +83,19 @@ export function CardEditor({
       {editing.saveFailure && <NotSaved failure={editing.saveFailure} retry={editing.saveAgain} />}
       <View className="flex-row flex-wrap gap-2">
         <Button
-          variant="outline"
-          icon="share-variant-outline"
-          label={t.share}
-          busy={busy === 'share'}
-          onPress={() => share(exportCard)}
-          className="grow"
-        />
-        <Button
           icon="tray-arrow-down"
           label={t.save}
           busy={busy === 'save'}
           onPress={() => save(exportCard)}
           className="grow-[3]"
+        />
+        <Button
+          variant="outline"
+          icon="export-variant"
+          label={t.share}
+          busy={busy === 'share'}
+          onPress={() => share(exportCard)}
+          className="grow"
         />
       </View>
     </>
@@ -110,7 +110,7 @@ export function CardEditor({
         scrollRef={page}
         footer={!isTyping && footer}
       >
-        <View className="gap-4">
+        <View className="gap-3">
           <CardPreview label={t.preview(content.styleName)}>{card}</CardPreview>
           <Button
             compact

@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { Modal, View } from 'react-native';
 import { StoredPicture } from '@/components/history/stored-picture';
@@ -10,6 +9,7 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TINTS } from '@/components/ui/tones';
 import { useMessages } from '@/hooks/use-messages';
+import { useScreenWakeLock } from '@/hooks/use-screen-wake-lock';
 import { COMMON } from '@/i18n/common';
 import { classNames } from '@/utils/class-names';
 import type { CardContent } from './card-content';
@@ -29,7 +29,7 @@ function Pictures({ picture, references, forFun }: CardContent): ReactElement {
         {references.map(({ source, label }) => (
           <View key={label} className="gap-1">
             <Picture source={source} className="aspect-[3/4] w-full rounded-photo" />
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
               {label}
             </Text>
           </View>
@@ -78,7 +78,7 @@ function Facts({ facts, language }: CardContent): ReactElement {
 /** The card set again for the whole screen: shrunk to a phone's width, it is too small for arm's length. */
 export function SalonView({ content, onClose }: { content: CardContent; onClose: () => void }): ReactElement {
   const t = useMessages(COMMON);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenWakeLock();
 
   const header = (
     <View className="w-full max-w-app flex-row items-center gap-2 self-center py-2 pl-4 pr-2">

@@ -60,7 +60,7 @@ function Swatch({
           isChosen ? 'border-primary' : 'border-transparent',
         )}
       >
-        <View className="h-12 w-12 overflow-hidden rounded-full border border-line">{children}</View>
+        <View className="h-12 w-12 overflow-hidden rounded-full border border-line-strong">{children}</View>
         {isChosen && (
           <View className="absolute -bottom-0.5 -right-0.5 h-5 w-5 items-center justify-center rounded-full bg-primary">
             <Icon name="check" tone="on-primary" size={14} />

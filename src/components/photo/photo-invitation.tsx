@@ -11,7 +11,7 @@ import { PHOTO } from '@/i18n/photo';
 import { Illustration } from './illustration';
 
 const TIPS = ['straight', 'light', 'room'] as const;
-const CARD_SHARE_OF_HEIGHT = 0.23;
+const CARD_SHARE_OF_HEIGHT = 0.2;
 
 /** What Photo Pick shows before there is a photo: the style that is waiting, and how to take a good one. */
 export function PhotoInvitation({ styleId }: { styleId: string }): ReactElement {

@@ -5,7 +5,7 @@ import { COMMON } from '@/i18n/common';
 
 export function Disclaimer(): ReactElement {
   return (
-    <Text variant="caption" tone="muted" className="text-center">
+    <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4} className="text-center">
       {useMessages(COMMON).disclaimer}
     </Text>
   );

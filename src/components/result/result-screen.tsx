@@ -15,7 +15,7 @@ import { ResultActions } from './result-actions';
 /** The header, the controls and the disclaimer, at the usual text size. */
 const AROUND_THE_PICTURE = 368;
 /** On a short screen the page scrolls before the picture gets smaller than this. */
-const LEAST_PICTURE_HEIGHT = 340;
+const LEAST_PICTURE_HEIGHT = 296;
 
 export function ResultScreen({ generation }: { generation: Generation }): ReactElement {
   const title = useLookName()(generation);

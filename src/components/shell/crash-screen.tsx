@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
+import { useDisplaySettings } from '@/hooks/use-display-settings';
 import { useMessages } from '@/hooks/use-messages';
 import { COMMON } from '@/i18n/common';
 import { SHELL } from '@/i18n/shell';
@@ -11,7 +12,8 @@ import { appWindow } from '@/services/window';
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const t = useMessages(SHELL);
   const common = useMessages(COMMON);
-  // The fault may have come before the app was uncovered.
+  // This screen replaces AppFrame, which normally applies the settings and hides the splash screen.
+  useDisplaySettings();
   useEffect(() => appWindow.reveal(), []);
 
   async function goHome(): Promise<void> {

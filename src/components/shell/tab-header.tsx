@@ -12,9 +12,14 @@ export function TabHeader({ title, actions }: { title: string; actions?: ReactNo
   const t = useMessages(SHELL);
   const navigation = useNavigation<DrawerNavigationProp<Record<string, undefined>>>();
   return (
-    <View className="min-h-14 flex-row items-center gap-0.5 pl-1.5 pr-3">
+    <View className="min-h-14 flex-row items-center gap-0.5 py-1.5 pl-1.5 pr-3">
       <IconButton icon="menu" label={t.openMenu} onPress={() => navigation.openDrawer()} />
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+      <Text
+        role="heading"
+        variant="title"
+        language={title === APP_NAME ? 'en' : undefined}
+        maxFontSizeMultiplier={1.4}
+      >
         {title}
       </Text>
       <View className="flex-1 flex-row items-center justify-end gap-1 pl-2">{actions}</View>

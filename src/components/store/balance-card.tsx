@@ -16,7 +16,7 @@ function Figure({ label, value }: { label: string; value: string }): ReactElemen
       <Text variant="caption" tone="credit">
         {label}
       </Text>
-      <Text variant="action" weight="bold" tone="credit">
+      <Text variant="action" weight="bold" maxFontSizeMultiplier={1.3} tone="credit">
         {value}
       </Text>
     </View>

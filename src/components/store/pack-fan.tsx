@@ -14,7 +14,7 @@ const PRINTS = [
   { styleId: 'french-bob', place: 0 },
 ];
 
-const SPREAD = 50;
+const SPREAD = 44;
 const DROP = 4;
 const TILT_DEGREES = 8;
 

@@ -21,7 +21,13 @@ export function QuotaChip(): ReactElement {
     >
       <View className="min-h-8 flex-row items-center gap-1 rounded-card border border-credit-line bg-credit-soft py-1 pl-1.5 pr-2.5">
         <Icon name="star" size={16} className="text-credit" />
-        <Text variant="caption" weight="semibold" tone="credit" className="shrink">
+        <Text
+          variant="caption"
+          weight="semibold"
+          tone="credit"
+          maxFontSizeMultiplier={1.3}
+          className="shrink"
+        >
           {summary}
         </Text>
       </View>

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useMessages } from '@/hooks/use-messages';
 import { useRecoveryCode } from '@/hooks/use-recovery';
+import { useIsNarrowViewport } from '@/hooks/use-viewport';
 import { COMMON } from '@/i18n/common';
 import { PURCHASE } from '@/i18n/purchase';
 import { copyText } from '@/services/clipboard';
@@ -18,6 +19,7 @@ function CodeCard(): ReactElement {
   const common = useMessages(COMMON);
   const { value: code, failed, retry } = useRecoveryCode();
   const [copied, setCopied] = useState(false);
+  const isNarrow = useIsNarrowViewport();
   useAnnouncement(copied ? t.copied : undefined);
 
   if (failed) {
@@ -37,7 +39,14 @@ function CodeCard(): ReactElement {
       </View>
       <View className="min-h-8 justify-center">
         {code ? (
-          <Text selectable testID="recovery-code" variant="title" language="en" className="text-center">
+          <Text
+            selectable
+            testID="recovery-code"
+            variant={isNarrow ? 'body' : 'title'}
+            weight="bold"
+            language="en"
+            className="text-center"
+          >
             {code}
           </Text>
         ) : (

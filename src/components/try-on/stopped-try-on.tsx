@@ -81,7 +81,13 @@ export function StoppedTryOn({ title, attempt }: StoppedTryOnProps): ReactElemen
       title={title}
       footer={
         <>
-          <Button label={t.steps[next]} busy={credit === 'checking'} onPress={steps[next]} />
+          <Button
+            variant={next === 'retry' ? 'accent' : 'primary'}
+            cost={next === 'retry' ? 1 : undefined}
+            label={t.steps[next]}
+            busy={credit === 'checking'}
+            onPress={steps[next]}
+          />
           {next !== 'photo' && <Button variant="quiet" label={t.backToPhoto} onPress={goBack} />}
         </>
       }

@@ -23,7 +23,7 @@ export function Badge({ label, tint = 'ink', icon, className }: BadgeProps): Rea
       )}
     >
       {icon && <Icon name={icon} tone={tint} size={14} />}
-      <Text variant="caption" weight="semibold" tone={tint} className="shrink">
+      <Text variant="caption" weight="semibold" tone={tint} maxFontSizeMultiplier={1.4} className="shrink">
         {label}
       </Text>
     </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsNarrowViewport } from '@/hooks/use-viewport';
 import { classNames } from '@/utils/class-names';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -19,11 +20,12 @@ export function SegmentedControl<T>({
   onChange,
   className,
 }: SegmentedControlProps<T>): ReactElement {
+  const isNarrow = useIsNarrowViewport();
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className={classNames('flex-row rounded-full bg-fill-strong', className)}
+      className={classNames('flex-row flex-wrap rounded-sheet bg-fill-strong', className)}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -37,12 +39,13 @@ export function SegmentedControl<T>({
           >
             <View
               className={classNames(
-                'grow items-center justify-center rounded-full px-2 py-1',
+                'grow items-center justify-center rounded-full px-1 py-1',
                 chosen ? 'bg-primary' : 'bg-fill-strong',
               )}
             >
               <Text
-                variant="small"
+                variant={isNarrow ? 'caption' : 'small'}
+                maxFontSizeMultiplier={1.4}
                 weight="semibold"
                 tone={chosen ? 'on-primary' : 'ink'}
                 className="text-center"

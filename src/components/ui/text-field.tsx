@@ -82,7 +82,11 @@ export function SearchField({ className, ...input }: InputProps): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        className={classNames('rounded-row border border-line bg-fill px-11', className)}
+        className={classNames(
+          'rounded-row border border-line bg-fill pl-11',
+          input.value ? 'pr-11' : 'pr-3',
+          className,
+        )}
         {...input}
       />
       <View className="pointer-events-none absolute left-3">

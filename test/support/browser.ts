@@ -2,14 +2,18 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import type { Browser, BrowserContextOptions } from '@playwright/test';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-const ON_A_MAC = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
+/** Chromium without its window UI, which would otherwise start for every browser context. */
+export const HEADLESS_SHELL = 'chromium-headless-shell';
+/** In order of preference. */
+const EXECUTABLE_NAMES = [HEADLESS_SHELL, 'chromium', 'chromium-browser', 'google-chrome'];
+const MACOS_CHROME_PATH = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 
 export function findChromium() {
-  const onPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) => NAMES.map((name) => join(folder, name)));
-  return process.env.CHROMIUM_PATH ?? [...onPath, ON_A_MAC].find((path) => existsSync(path));
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => join(directory, name)),
+  );
+  return process.env.CHROMIUM_PATH ?? [...candidatePaths, MACOS_CHROME_PATH].find((path) => existsSync(path));
 }
 
 export function launchOptions() {

@@ -1,19 +1,21 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { findChromium } from './browser';
+import { findChromium, HEADLESS_SHELL } from './browser';
 
-/** The fonts are for the tests that set Japanese and emoji. */
-const DEBIAN_PACKAGES = ['chromium', 'fonts-noto-cjk', 'fonts-noto-color-emoji'];
+/** The fonts are for the tests that render Japanese and emoji. */
+const DEBIAN_PACKAGES = [HEADLESS_SHELL, 'fonts-noto-cjk', 'fonts-noto-color-emoji'];
 
-function stop(remedy: string): never {
-  console.error(remedy);
+function exitWithError(message: string): never {
+  console.error(message);
   process.exit(1);
 }
 
-function installChromium() {
+/** Installs Chromium from Debian if none is found and the process is root. Exits if it cannot. */
+export function ensureChromium() {
+  if (findChromium()) return;
   if (process.getuid?.() !== 0 || !existsSync('/usr/bin/apt-get')) {
-    stop(
-      `The browser tests need Chromium or Chrome. Install one (on Debian: sudo apt-get install ${DEBIAN_PACKAGES.join(' ')}), or set CHROMIUM_PATH.`,
+    exitWithError(
+      `Chromium or Chrome is required. Install one (on Debian: sudo apt-get install ${DEBIAN_PACKAGES.join(' ')}), or set CHROMIUM_PATH.`,
     );
   }
   console.log('Installing Chromium…');
@@ -26,9 +28,9 @@ function installChromium() {
 export function ensurePrerequisites(steps: string[]) {
   const needsStack = steps.includes('server') || steps.includes('browser');
   if (needsStack && spawnSync('supabase', ['--help']).error) {
-    stop(
+    exitWithError(
       'The server and browser tests need the Supabase CLI on PATH: https://supabase.com/docs/guides/local-development',
     );
   }
-  if (steps.includes('browser') && !findChromium()) installChromium();
+  if (steps.includes('browser')) ensureChromium();
 }

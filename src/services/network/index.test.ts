@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { onReconnect } from './network';
+import { onReconnect } from '.';
 
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
 

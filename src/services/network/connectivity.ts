@@ -23,12 +23,3 @@ export async function isOnline(): Promise<boolean> {
 export function watchConnection(listener: (online: boolean) => void): () => void {
   return netInfo().addEventListener((state) => listener(isConnected(state)));
 }
-
-export function onReconnect(listener: () => void): () => void {
-  let wasOnline = true;
-  return watchConnection((online) => {
-    const cameBack = online && !wasOnline;
-    wasOnline = online;
-    if (cameBack) listener();
-  });
-}

@@ -5,8 +5,10 @@ import sharp from 'sharp';
 import { RECIPES } from '../../art/recipes';
 import { MAX_HAIR_SSIM, measureSimilarity, MIN_FACE_SSIM } from '../model-check/similarity';
 import { shapesIn, viewOf } from './analyse/view';
+import { adaptRecipe } from './compose/adapt-recipe';
 import { analysePhoto, decodePhoto, restyle, toSharp } from './index';
-import { pixelsIn, quantileAt } from './raster/plane';
+import { measureCornerStrength } from './raster/corners';
+import { pixelsIn, planeOf, quantileAt } from './raster/plane';
 
 /** Rectangles on the sitter, as [left, top, right, bottom] in cm from the centre of the head. */
 const REGIONS = {
@@ -112,4 +114,37 @@ it('keeps a greyscale photo grey', async () => {
   const jpeg = await sharp('dev/samples/short-hair-man.jpg').resize(384).greyscale().toBuffer();
   const { channels } = restyle(await analysePhoto(await decodePhoto(jpeg)), RECIPES['buzz-cut']);
   assert.ok(channels[0].every((red, index) => red === channels[2][index]));
+});
+
+describe('adaptRecipe', () => {
+  const [heart] = RECIPES['heart-updo'].ties;
+
+  it('keeps the size of a tie that fits the frame', () => {
+    assert.deepEqual(adaptRecipe(RECIPES['heart-updo'], 20).ties, [heart]);
+  });
+
+  it('shrinks a tie toward the headroom', () => {
+    const [{ height }] = adaptRecipe(RECIPES['heart-updo'], 7).ties;
+    assert.ok(height > 7 && height < 8.5, `height ${height}`);
+  });
+
+  it('keeps a tie at least half its height when the photo crops the scalp', () => {
+    const [{ height }] = adaptRecipe(RECIPES['heart-updo'], -2).ties;
+    assert.ok(height >= heart.height / 2, `height ${height}`);
+  });
+});
+
+describe('measureCornerStrength', () => {
+  const size = { width: 24, height: 24 };
+  const centreIndex = 12 * 24 + 12;
+
+  it('is low on parallel strands', () => {
+    const strands = planeOf(size, (_, x) => Math.sin(x));
+    assert.ok(measureCornerStrength(strands, size, 2)[centreIndex] < 0.01);
+  });
+
+  it('is high on a bead', () => {
+    const bead = planeOf(size, (_, x, y) => +(Math.hypot(x - 12, y - 12) < 3));
+    assert.ok(measureCornerStrength(bead, size, 2)[centreIndex] > 0.1);
+  });
 });

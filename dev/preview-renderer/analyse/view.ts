@@ -3,7 +3,6 @@ import type { Camera } from '../../../art/scene/camera';
 import { distanceTo, signedDistance } from '../raster/filters';
 import {
   blankPlane,
-  pictureOf,
   pixelsIn,
   planeOf,
   sample,

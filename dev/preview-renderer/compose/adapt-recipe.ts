@@ -1,9 +1,9 @@
 /** Catalogue recipes are exaggerated to read in a thumbnail. This reduces them to life size, and to the photo's frame. */
-import type { HeadMap, Recipe, Section, Tie } from '../../../art/hair/recipe';
+import type { HeadMap, Loose, Recipe, Section, Tie } from '../../../art/hair/recipe';
 import { clamp, mix } from '../../../art/scene/maths';
 
 /** The size in cm above which each property is compressed, by `COMPRESSION_RATIO`. */
-const COMPRESSION_THRESHOLD = { volume: 1.6, gathered: 0.4, coilHeight: 3.2, croppedLength: 4.5, flatTop: 3 };
+const COMPRESSION_THRESHOLD = { volume: 1.6, gathered: 0.4, coilHeight: 3.2, croppedLength: 4.5, flatTop: 2 };
 const COMPRESSION_RATIO = 0.45;
 /** The warp flattens hair above the scalp, so a recipe may exceed the headroom by this factor. */
 const HEADROOM_TOLERANCE = 1.15;
@@ -12,6 +12,8 @@ const MIN_SCALE = { tie: 0.68, pile: 0.7, spike: 0.55, coils: 0.8 };
 const MIN_SCALE_BY_SHAPE: Partial<Record<Tie['shape'], number>> = { heart: 0.52, bow: 0.55, longEar: 0.48 };
 /** In degrees. A lower tie adds nothing to the height of a style. */
 const MIN_TOP_TIE_ELEVATION = 40;
+/** Skin shows through even a full fringe. */
+const MIN_FRINGE_TEXTURE = { airy: 0.35, choppy: 0.45 };
 const CURL_PITCH_SCALE = 1.35;
 const ROPE_THICKNESS_SCALE = 0.75;
 
@@ -41,22 +43,24 @@ function fitMap(map: HeadMap, headroomCm: number, minScale: number): HeadMap {
   return mapHeadMap(map, (value) => scale * value);
 }
 
+function adaptLoose(section: Section & Loose): Section {
+  const { curl, airy = 0, choppy = 0 } = section;
+  const volume = section.volume && compressMap(section.volume, COMPRESSION_THRESHOLD.volume);
+  // Tight spirals look freshly set. Worn curls drop under their own weight.
+  if (curl) return { ...section, volume, curl: { ...curl, pitch: CURL_PITCH_SCALE * curl.pitch } };
+  if (section.zone !== 'fringe') return { ...section, volume };
+  return {
+    ...section,
+    volume,
+    airy: Math.max(airy, MIN_FRINGE_TEXTURE.airy),
+    choppy: Math.max(choppy, MIN_FRINGE_TEXTURE.choppy),
+  };
+}
+
 function adaptSection(section: Section, headroomCm: number): Section {
   switch (section.worn) {
-    case 'loose': {
-      const volume = section.volume && compressMap(section.volume, COMPRESSION_THRESHOLD.volume);
-      // Tight, even spirals look set on rods. Worn curls drop under their own weight.
-      if (section.curl)
-        return {
-          ...section,
-          volume,
-          curl: { ...section.curl, pitch: CURL_PITCH_SCALE * section.curl.pitch },
-        };
-      if (section.zone !== 'fringe') return { ...section, volume };
-      // Skin shows through even a full fringe.
-      const airy = Math.max(section.airy ?? 0, 0.35);
-      return { ...section, volume, airy, choppy: Math.max(section.choppy ?? 0, 0.45) };
-    }
+    case 'loose':
+      return adaptLoose(section);
     case 'gathered':
       return {
         ...section,

@@ -166,9 +166,9 @@ function blendBodyLayers(
     if (alpha[i] === 0 || photoWeight[i] > 0.999) continue;
     const skinWeight = ramp(0.22, 0.03, hemDistance[i]);
     const hemShadow = mix(0.78, 1, ramp(0.15, -0.6, hemDistance[i]));
-    const hemFold = mix(0.86, 1, ramp(0.1, 0.6, hemDistance[i]));
+    const hemFold = mix(0.9, 1, ramp(0.1, 0.45, hemDistance[i]));
     for (let c = 0; c < 3; c++) {
-      const clothValue = cloth[c][i] * hemFold + clothRelief[i] * mix(CLOTH_SHEEN, 1, cloth[c][i]);
+      const clothValue = cloth[c][i] * hemFold + clothRelief[i] * mix(CLOTH_SHEEN, 0.6, cloth[c][i]);
       const skinValue = skin[c][i] * shadeChannel(hemShadow, c) + pores[i];
       colours[c][i] = mix(mix(clothValue, skinValue, skinWeight), photo[c][i], photoWeight[i]);
     }

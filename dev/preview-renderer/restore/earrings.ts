@@ -48,9 +48,11 @@ function paintEarring(plate: Picture, survey: Survey, ear: Ear, earring: Earring
 export function restoreEarrings(plate: Picture, survey: Survey, shownEars: Ear[]): void {
   if (shownEars.length === 0) return;
   const [left, right] = survey.ears.map((ear) => findEarring(survey, ear));
+  const areBothHidden = survey.ears.every(({ hidden }) => hidden);
   for (const ear of shownEars) {
     const [own, partner] = ear.side < 0 ? [left, right] : [right, left];
-    const usePartner = ear.hidden && partner && (own?.strength ?? 0) < MIN_STRENGTH_RATIO * partner.strength;
+    const usePartner =
+      areBothHidden && partner && (own?.strength ?? 0) < MIN_STRENGTH_RATIO * partner.strength;
     const earring = usePartner ? partner : own;
     if (earring) paintEarring(plate, survey, ear, earring);
   }

@@ -65,13 +65,16 @@ export function restoreEar(plate: Picture, survey: Survey, complexion: Complexio
   // Even short hair laps over the top of an ear, and a sideburn over its root.
   const clearBelow = +(survey.flanks[+(ear.side > 0)].reach === 'ear');
   const nearbySkinness = blur(skinness, target, 0.2 * target.perCm);
+  const nearbyRed = blur(target.channels[0], target, 0.08 * target.perCm);
   const real = planeOf(target, (i) => {
     if (ear.hidden) return 0;
     const depth = ear.top - target.v[i];
     // Near the head the skin mask is eroded, or the outline of the old hair would stay on the ear.
     const erosion = ramp(4.8, 3.8, depth) * ramp(0.9, 0.4, headDistance[i]);
     const isSkin = Math.max(ramp(0.25, 0.7, skinness[i]), clearBelow * ramp(1.2, 2.6, depth));
-    return mix(isSkin, ramp(0.7, 0.95, nearbySkinness[i]), erosion);
+    // The mask is too coarse for single dark locks, so they are excluded by brightness.
+    const isBright = ramp(0.4, 0.65, nearbyRed[i] / complexion.tone[0]);
+    return mix(isSkin, ramp(0.7, 0.95, nearbySkinness[i]) * isBright, erosion);
   });
   const colours = drawEar(survey, complexion, ear, target, solid).map((drawn, c) =>
     planeOf(target, (i) => mix(drawn[i], target.channels[c][i], real[i])),

@@ -63,7 +63,7 @@ function cropLobe(survey: Survey, ear: Ear): LobeCrop {
 
 /** Grows a mask from the strongest corners beside the lobe. It is empty if there are none. */
 function findRegion(crop: LobeCrop): { region: Plane; strength: number } {
-  const { view, luminance, corners, hair, person, skinness, bodyDistance } = crop;
+  const { view, corners, hair, person, bodyDistance } = crop;
   const { u, v } = view;
   const [lobeU, lobeV] = crop.lobe;
   const hairPixels = pixelsIn(hair, 500);
@@ -75,12 +75,9 @@ function findRegion(crop: LobeCrop): { region: Plane; strength: number } {
   const strength = quantileAt(corners, pixelsIn(seeds), 1);
 
   const minStrength = Math.max(0.6 * threshold, 0.3 * strength);
-  // The smooth parts of a hoop or drop have no corners, but are brighter than the hair.
-  const minMetalLuminance = quantileAt(luminance, hairPixels, 0.6) + 0.22;
   const candidates = planeOf(view, (i) => {
-    if (length2(u[i] - lobeU, 0.6 * (v[i] - lobeV + 2)) > 2.1 || bodyDistance[i] <= 0) return 0;
-    const isMetal = luminance[i] > minMetalLuminance && person[i] > 0.55 && skinness[i] < 0.3 && v[i] < lobeV;
-    return +(isMetal || (corners[i] > minStrength && person[i] > 0.1));
+    const isInRange = length2(u[i] - lobeU, 0.6 * (v[i] - lobeV + 2)) < 2.1 && bodyDistance[i] > 0;
+    return +(isInRange && corners[i] > minStrength && person[i] > 0.1);
   });
   return { region: connectedTo(candidates, seeds, view), strength };
 }

@@ -22,7 +22,7 @@ import {
   type HairTone,
 } from './hair-tone';
 import type { Survey } from './survey';
-import { areaOf, carry, pointsIn, shapesIn, valueAt, viewOf } from './view';
+import { areaOf, carry, pointsIn, shapesIn, viewOf } from './view';
 
 export interface OwnHair {
   tone: HairTone;
@@ -34,7 +34,6 @@ export interface OwnHair {
 const AREA = { ample: 12, least: 2.5 };
 /** Above this level, in cm, a pale patch on a shaved head is a reflection. */
 const SCALP_SHINE_LEVEL = 4.5;
-const MAX_CROP_THICKNESS_CM = 0.9;
 
 const BROWN_TINT: Rgb = [1.42, 0.87, 0.56];
 const GREY_TINT: Rgb = [1.24, 0.94, 0.68];
@@ -136,11 +135,6 @@ function inferColourFromBrows({ view, features, skinness, fromFace }: Survey, li
   return rgbOf((c) => depth * mix(BROWN_TINT[c], GREY_TINT[c], greyness));
 }
 
-function isCloseCropped({ view, skull, intoPerson, flanks }: Survey): boolean {
-  const thickness = valueAt(view, intoPerson, [(skull.sides[0] + skull.sides[1]) / 2, skull.crown]);
-  return thickness < MAX_CROP_THICKNESS_CM && flanks.every(({ reach }) => reach === 'ear');
-}
-
 export function readOwnHair(survey: Survey): OwnHair {
   const { view } = survey;
   const linear = pictureOf(view, (c) => planeOf(view, (i) => toLinear(view.channels[c][i])));
@@ -149,7 +143,7 @@ export function readOwnHair(survey: Survey): OwnHair {
   if (areaOf(view, mask) < AREA.least)
     return { tone: toneOfColour(inferColourFromBrows(survey, linear)), drift };
   const tone = measureTone(survey, mask);
-  if (ample && !isCloseCropped(survey)) return { tone, drift };
+  if (ample) return { tone, drift };
   // Scalp shows through stubble, and makes it look lighter and redder than it would if it were grown.
   const seen = bodyColour(tone);
   const grey = luma(...seen);

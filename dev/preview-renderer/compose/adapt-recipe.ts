@@ -13,7 +13,7 @@ const MIN_SCALE_BY_SHAPE: Partial<Record<Tie['shape'], number>> = { heart: 0.52,
 /** In degrees. A lower tie adds nothing to the height of a style. */
 const MIN_TOP_TIE_ELEVATION = 40;
 /** Skin shows through even a full fringe. */
-const MIN_FRINGE_TEXTURE = { airy: 0.35, choppy: 0.45 };
+const MIN_FRINGE_TEXTURE = { airy: 0.55, choppy: 0.7, tousle: 0.55 };
 const CURL_PITCH_SCALE = 1.35;
 const ROPE_THICKNESS_SCALE = 0.75;
 
@@ -44,7 +44,7 @@ function fitMap(map: HeadMap, headroomCm: number, minScale: number): HeadMap {
 }
 
 function adaptLoose(section: Section & Loose): Section {
-  const { curl, airy = 0, choppy = 0 } = section;
+  const { curl, airy = 0, choppy = 0, tousle = 0 } = section;
   const volume = section.volume && compressMap(section.volume, COMPRESSION_THRESHOLD.volume);
   // Tight spirals look freshly set. Worn curls drop under their own weight.
   if (curl) return { ...section, volume, curl: { ...curl, pitch: CURL_PITCH_SCALE * curl.pitch } };
@@ -54,6 +54,7 @@ function adaptLoose(section: Section & Loose): Section {
     volume,
     airy: Math.max(airy, MIN_FRINGE_TEXTURE.airy),
     choppy: Math.max(choppy, MIN_FRINGE_TEXTURE.choppy),
+    tousle: Math.max(tousle, MIN_FRINGE_TEXTURE.tousle),
   };
 }
 

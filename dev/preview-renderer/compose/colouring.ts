@@ -7,7 +7,7 @@ import { luma, toDisplay, toLinear } from '../raster/colour';
 import { planeOf, rgbOf, type Plane, type Rgb } from '../raster/plane';
 
 /** Hair shades itself, so on a head it is darker, warmer and a little duller than its swatch. */
-const WORN = { depth: 0.46, saturation: 0.72 };
+const WORN = { depth: 0.46, saturation: 0.8 };
 /** Linear. Any darker, and black hair shows no strands. */
 const MIN_DYE_LUMINANCE = 0.008;
 /** Log gains of red, green and blue for light that has bounced off skin. */
@@ -22,14 +22,7 @@ export function selectTone(look: PhotoLook, swatch?: string): HairTone {
   const dye = rgbOf((c) => toLinear(bytes[c] / 255));
   const depth = Math.max(WORN.depth, MIN_DYE_LUMINANCE / luma(...dye));
   return toneOfColour(
-    rgbOf(
-      (c) =>
-        depth *
-        luma(...dye) *
-        (dye[c] / luma(...dye)) ** WORN.saturation *
-        Math.exp(WARMTH[c]) *
-        look.light[c],
-    ),
+    rgbOf((c) => depth * mix(luma(...dye), dye[c], WORN.saturation) * Math.exp(WARMTH[c]) * look.light[c]),
   );
 }
 

@@ -79,7 +79,7 @@ function wornAtNeck(
 function findBeads({ view, fromFace }: Survey, { fromHair, fromNeckline, fromModel }: BodyMap): Plane {
   const corners = measureCornerStrength(lumaPlane(view), view, 0.25 * view.perCm);
   const beads = planeOf(view, (i) => {
-    const isOnChest = fromNeckline[i] < 1.5 && fromModel[i] < 0 && fromFace[i] > 0.5;
+    const isOnChest = fromNeckline[i] < 0.3 && fromModel[i] < 0 && fromFace[i] > 0.5;
     // On bare skin, the hair mask often spills onto a necklace of a similar colour.
     const minHairDistance = fromNeckline[i] < -0.8 ? -0.8 : 0.1;
     return +(isOnChest && fromHair[i] > minHairDistance && corners[i] > MIN_BEAD_CORNER_STRENGTH);
@@ -121,9 +121,13 @@ function keptOfPhoto(
     planeOf(view, (i) => +(fromHair[i] > 3)),
     view,
   );
+  // Blond ends have the colour of skin, but not its smoothness.
+  const { roughness } = survey.look;
+  const maxSkinRoughness = quantileAt(roughness, pixelsIn(survey.skinness, 500), 0.7);
   const wisps = planeOf(view, (i) => {
     if (fromNeckline[i] > -0.2 || head[i] || collar[i]) return 0;
-    return ramp(3, 2, fromHair[i]) * darkness[i];
+    const paleEnds = +(survey.isPaleHair && survey.fromFace[i] > 0.5 && roughness[i] > maxSkinRoughness);
+    return ramp(3, 2, fromHair[i]) * Math.max(darkness[i], paleEnds * survey.skinness[i]);
   });
   const stained = blur(wisps, view, 0.25 * view.perCm);
   const worn = wornAtNeck(survey, body, bare);

@@ -22,8 +22,12 @@ export function workdirOf(port: number): string {
 }
 
 async function run(args: string[]): Promise<string> {
+  // Inherited IMAGE_MODEL_* variables, even blank ones, would override those in the stack's functions/.env.
+  const env = { ...process.env };
+  for (const name of Object.keys(env)) if (name.startsWith('IMAGE_MODEL_')) delete env[name];
+
   try {
-    return (await promisify(execFile)('supabase', args, { maxBuffer: Infinity })).stdout;
+    return (await promisify(execFile)('supabase', args, { env, maxBuffer: Infinity })).stdout;
   } catch (cause) {
     const { code, stdout, stderr } = cause as { code: unknown; stdout: string; stderr: string };
     const report = `supabase ${args.join(' ')} failed:\n${stdout}${stderr}`.trim();

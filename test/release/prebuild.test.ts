@@ -16,7 +16,7 @@ const USAGE_KEYS = [
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 
 before(async () => {
-  for (const path of ['app.json', 'package.json', 'assets/brand', 'scripts'])
+  for (const path of ['app.json', 'app.config.ts', 'package.json', 'assets/brand', 'scripts'])
     cpSync(path, join(copy, path), { recursive: true });
   symlinkSync(resolve('node_modules'), join(copy, 'node_modules'), 'junction');
   await expo(['prebuild', '--no-install'], {}, copy);

@@ -20,7 +20,7 @@ export interface ViewProps {
 interface LayerProps extends ViewProps {
   side: 'before' | 'after';
   hidden?: boolean;
-  labelAt?: 'left' | 'right';
+  labelPosition?: 'left' | 'right' | 'none';
 }
 
 /** One side of the comparison, with its label. Both take the After's shape, which keeps them aligned. */
@@ -30,7 +30,7 @@ export function Layer({
   zoom: { lens },
   side,
   hidden = false,
-  labelAt = 'left',
+  labelPosition = 'left',
 }: LayerProps): ReactElement {
   const t = useMessages(RESULT);
   const common = useMessages(COMMON);
@@ -57,11 +57,13 @@ export function Layer({
           style={{ width: generation.width * cover, height: generation.height * cover }}
         />
       </Animated.View>
-      <Badge
-        label={common[side]}
-        tint="on-scrim"
-        className={labelAt === 'left' ? 'absolute left-3 top-3' : 'absolute right-3 top-3'}
-      />
+      {labelPosition !== 'none' && (
+        <Badge
+          label={common[side]}
+          tint="on-scrim"
+          className={labelPosition === 'left' ? 'absolute left-3 top-3' : 'absolute right-3 top-3'}
+        />
+      )}
     </View>
   );
 }

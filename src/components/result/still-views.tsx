@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Text } from '@/components/ui/text';
+import { useMessages } from '@/hooks/use-messages';
+import { COMMON } from '@/i18n/common';
 import { GestureSurface } from './gesture-surface';
 import { Layer, type ViewProps } from './layer';
 
 const PAIR_GAP = 4;
-/** Each half of the pair loses this much of its sides, which is mostly backdrop, to show the head larger. */
-const PAIR_KEEPS = 0.78;
+/** The fraction of each picture's width that the pair shows. A larger crop would cut off wide hair. */
+const PAIR_VISIBLE_FRACTION = 0.9;
+const PAIR_LABEL_HEIGHT = 36;
 
 export interface PageProps extends ViewProps {
   current: boolean;
@@ -25,19 +29,32 @@ export function AfterView({ showsBefore, onHold, ...view }: PageProps): ReactEle
   );
 }
 
-export function PairView({ generation, frame: room, zoom, showsBefore, onHold }: PageProps): ReactElement {
-  const width = (room.width - PAIR_GAP) / 2;
-  const height = Math.min(room.height, (width / PAIR_KEEPS) * (generation.height / generation.width));
+export function PairView({ generation, frame, zoom, showsBefore, onHold }: PageProps): ReactElement {
+  const common = useMessages(COMMON);
+  const width = (frame.width - PAIR_GAP) / 2;
+  const preferredHeight = (width / PAIR_VISIBLE_FRACTION) * (generation.height / generation.width);
+  const height = Math.min(frame.height - 2 * PAIR_LABEL_HEIGHT, preferredHeight);
   const view = { generation, zoom, frame: { width, height } };
+  const labels = [common.before, showsBefore ? common.before : common.after];
   return (
-    <View className="justify-center overflow-hidden rounded-card bg-fill-strong" style={room}>
+    <View
+      className="justify-center overflow-hidden rounded-card bg-fill-strong"
+      style={[frame, { paddingBottom: PAIR_LABEL_HEIGHT }]}
+    >
+      <View className="flex-row items-center" style={{ height: PAIR_LABEL_HEIGHT }}>
+        {labels.map((label, index) => (
+          <Text key={index} weight="semibold" maxFontSizeMultiplier={1.4} className="flex-1 text-center">
+            {label}
+          </Text>
+        ))}
+      </View>
       <GestureSurface {...view} onHold={onHold} className="flex-row gap-1">
         <View style={view.frame}>
-          <Layer {...view} side="before" />
+          <Layer {...view} side="before" labelPosition="none" />
         </View>
         <View style={view.frame}>
-          <Layer {...view} side="after" />
-          <Layer {...view} side="before" hidden={!showsBefore} />
+          <Layer {...view} side="after" labelPosition="none" />
+          <Layer {...view} side="before" labelPosition="none" hidden={!showsBefore} />
         </View>
       </GestureSurface>
     </View>

@@ -83,29 +83,40 @@ function findRegion(crop: LobeCrop): { region: Plane; strength: number } {
 }
 
 /** The alpha of the earring without the margin of hair in `region`, which is darker. */
-function computeMatte({ view, luminance }: LobeCrop, region: Plane, cheekLuminance: number): Plane {
+function computeMatte(
+  { view, luminance, skinness, person }: LobeCrop,
+  region: Plane,
+  cheekLuminance: number,
+): Plane {
   const [dark, bright] = [0.15, 0.95].map((share) => quantileAt(luminance, pixelsIn(region), share));
   const highlights = planeOf(view, (i) => region[i] * +(luminance[i] > dark + 0.25 * (bright - dark)));
   const hull = shapesIn(view, convexHull(pointsIn(view, highlights)));
   const density = blur(highlights, view, 0.1 * view.perCm);
-  return planeOf(
+  const alpha = planeOf(
     view,
     (i) => hull[i] * ramp(0.22, 0.45, density[i]) * ramp(0.1, 0.3, luminance[i] / cheekLuminance),
   );
+  // A part without a glint is a lock of hair or a piece of the lobe.
+  const glints = planeOf(
+    view,
+    (i) => +(luminance[i] > MIN_GLINT_RATIO * cheekLuminance && skinness[i] < 0.35 && person[i] > 0.88),
+  );
+  const jewellery = connectedTo(
+    alpha.map((value) => +(value > 0.1)),
+    glints,
+    view,
+  );
+  return planeOf(view, (i) => alpha[i] * jewellery[i]);
 }
 
 /** The earring that is removed with the hair beside `ear`, if there is one. */
 export function findEarring(survey: Survey, ear: Ear): Earring | undefined {
-  // The edge of a grey beard has bright corners too.
-  if (survey.flanks[+(ear.side > 0)].reach === 'ear' || survey.features.bearded) return undefined;
+  if (survey.flanks[+(ear.side > 0)].reach === 'ear') return undefined;
   const crop = cropLobe(survey, ear);
-  const { view, luminance, person, skinness } = crop;
+  const { view, luminance } = crop;
   const { region, strength } = findRegion(crop);
 
   const cheekLuminance = quantileAt(luminance, pixelsIn(shapesIn(view, survey.face.outline), 500), 0.5);
-  const glintPixels = pixelsIn(region).filter((i) => skinness[i] < 0.35 && person[i] > 0.88);
-  if (quantileAt(luminance, glintPixels, 1) <= MIN_GLINT_RATIO * cheekLuminance) return undefined;
-
   const alpha = computeMatte(crop, region, cheekLuminance);
   const area = areaOf(view, alpha);
   const isPlausible = area > AREA_SQUARE_CM.min && area < AREA_SQUARE_CM.max;

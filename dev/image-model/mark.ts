@@ -18,13 +18,15 @@ const PILL = { width: 194, height: 32, padding: 14, baseline: 23 };
 const SHARE_OF_SHORT_SIDE = 0.21;
 /** The centre of the mark, as a fraction of the picture's height. */
 const CENTRE_Y_RATIO = 0.68;
+/** As a fraction of the picture's width. The order card and the side-by-side view crop up to 0.05. */
+const RIGHT_MARGIN_RATIO = 0.06;
 
 /** A small label saying that no AI made the picture. It runs up the right edge, clear of the app's labels and buttons. */
 export function createPreviewMark(picture: { width: number; height: number }): OverlayOptions {
   const scale = (SHARE_OF_SHORT_SIDE * Math.min(picture.width, picture.height)) / PILL.width;
   const width = Math.ceil(PILL.height * scale);
   const height = Math.ceil(PILL.width * scale);
-  const margin = Math.round(width / 2);
+  const margin = Math.round(RIGHT_MARGIN_RATIO * picture.width);
 
   let pen = PILL.padding;
   let strokes = '';

@@ -29,7 +29,7 @@ describe('the preview mark on a 768×1024 picture', async () => {
 
   it('is vertical', () => assert.ok(height > 4 * width, `${width}×${height}`));
 
-  it('is just inside the right edge', () => assert.ok(left > 720 && left + width < 768, `left ${left}`));
+  it('is 6% of the width from the right edge', () => assert.equal(768 - (left + width), 46));
 
   it('is centred at 68% of the height', () => assert.ok(Math.abs(top + height / 2 - 696) <= 1, `top ${top}`));
 });

@@ -4,7 +4,7 @@ export const RESULT = defineMessages(
   {
     viewsLabel: 'How to compare',
     views: { after: 'After', pair: 'Side by side', wipe: 'Wipe' },
-    hints: { after: 'Hold to see Before', pair: 'Pinch to zoom both', wipe: 'Drag the handle' },
+    hints: { after: 'Hold for Before', pair: 'Pinch to zoom both', wipe: 'Drag the handle' },
     beforePicture: 'Before: your photo',
     afterPicture: (look: string) => `After: ${look}`,
     showBefore: 'Show Before',

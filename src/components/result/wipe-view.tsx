@@ -54,7 +54,7 @@ export function WipeView({ current, showsBefore, onHold, ...view }: PageProps): 
   return (
     <View className="overflow-hidden rounded-card" style={view.frame}>
       <GestureSurface {...view} onHold={onHold} className="flex-1">
-        <Layer {...view} side="after" labelAt="right" />
+        <Layer {...view} side="after" labelPosition="right" />
         <Animated.View style={[{ width, height, overflow: 'hidden' }, curtain]}>
           <Animated.View style={[{ width, height }, behindCurtain]}>
             <Layer {...view} side="before" />

@@ -25,7 +25,7 @@ export const BALANCE = defineMessages(
     summary: summary({
       plus: (left) => `Plus ${left}`,
       free: (left) => `無料あと${left}回`,
-      pack: (left) => `パック${left}回`,
+      pack: (left) => `パック${left}`,
     }),
     left: (count) => `残り${count}回`,
     opensStore: (balance) => `${balance}。ストアを開く`,

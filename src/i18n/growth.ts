@@ -28,7 +28,7 @@ export const GROWTH = defineMessages(
     question: 'いまの髪の長さは？',
     basis: 'お答えいただいた長さと、平均的な伸び（月1.25cm）から計算します。写真からは判断しません。',
     today: '今日からできます',
-    months: (months) => `あと約${months}か月伸ばせばOK`,
+    months: (months) => `あと約${months}か月でOK`,
     yours: (length) => `いまの長さ：${length}`,
     change: 'いまの長さを変更します',
     forget: '長さの設定を消す',

@@ -5,6 +5,7 @@ export const APP_NAME = 'Forelock';
 export const SHELL = defineMessages(
   {
     tagline: 'Meet your next haircut',
+    welcomeTitle: 'Meet your next haircut',
     tabs: { index: 'Home', styles: 'Styles', finder: 'Finder', history: 'History' },
     openMenu: 'Open menu',
     closeMenu: 'Close menu',
@@ -21,7 +22,8 @@ export const SHELL = defineMessages(
     },
   },
   {
-    tagline: '次の髪型に、\n会いに行こう',
+    tagline: '次の髪型に、会いに行こう',
+    welcomeTitle: '次の髪型に、\n会いに行こう',
     tabs: { index: 'ホーム', styles: 'スタイル', finder: 'さがす', history: '履歴' },
     openMenu: 'メニューを開く',
     closeMenu: 'メニューを閉じる',

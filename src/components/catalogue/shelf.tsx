@@ -6,9 +6,9 @@ import { useViewport } from '@/hooks/use-viewport';
 import { StyleCard } from './style-card';
 
 const CONTENT = { gap: COLUMN_GAP, paddingHorizontal: GUTTER };
-const PREFERRED_CARD_WIDTH = 144;
+const PREFERRED_CARD_WIDTH = 160;
 /** The visible fraction of the last card, which shows that the list scrolls. */
-const PEEK_FRACTION = 0.4;
+const PEEK_FRACTION = 0.25;
 
 function getCardWidth(viewportWidth: number): number {
   const availableWidth = viewportWidth - GUTTER;

@@ -37,7 +37,7 @@ function Example(): ReactElement {
 /** The buttons follow the terms instead of floating, so nobody agrees to what has not scrolled past. */
 export function WelcomeScreen(): ReactElement {
   const t = useMessages(CONSENT);
-  const { tagline } = useMessages(SHELL);
+  const { welcomeTitle } = useMessages(SHELL);
   return (
     <Screen backdrop header={null} contentClassName="gap-4 pb-2">
       <View className="flex-row flex-wrap items-center gap-x-3">
@@ -59,7 +59,7 @@ export function WelcomeScreen(): ReactElement {
       </View>
       <View className="gap-1">
         <Text role="heading" variant="heading" className="text-[30px] leading-9">
-          {tagline}
+          {welcomeTitle}
         </Text>
         <Text>{t.lead(STYLES.length)}</Text>
       </View>

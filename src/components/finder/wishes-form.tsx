@@ -69,7 +69,7 @@ function LengthChoice({ length, selected, onPress }: LengthChoiceProps): ReactEl
       )}
     >
       <LengthFigure length={FIGURES[length]} size={52} />
-      <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.4} className="text-center">
+      <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.25} className="text-center">
         {length === 'veryShort' ? veryShortLabel : terms.length[length]}
       </Text>
       {selected && (

@@ -24,7 +24,7 @@ export function CardPreview({ label, children }: { label: string; children: Reac
       accessible
       role="img"
       aria-label={label}
-      className="self-center rounded-card bg-paper shadow-lg shadow-scrim/20"
+      className="self-center rounded-card bg-surface shadow-lg shadow-scrim/20"
     >
       <View className="overflow-hidden rounded-card" style={{ width, height: full.height * scale }}>
         <View aria-hidden style={[full, { transformOrigin: 'top left', transform: [{ scale }] }]}>

@@ -10,6 +10,7 @@ const PAIR_GAP = 4;
 /** The fraction of each picture's width that the pair shows. A larger crop would cut off wide hair. */
 const PAIR_VISIBLE_FRACTION = 0.9;
 const PAIR_LABEL_HEIGHT = 36;
+const PAIR_CONTROLS_HEIGHT = 56;
 
 export interface PageProps extends ViewProps {
   current: boolean;
@@ -33,13 +34,13 @@ export function PairView({ generation, frame, zoom, showsBefore, onHold }: PageP
   const common = useMessages(COMMON);
   const width = (frame.width - PAIR_GAP) / 2;
   const preferredHeight = (width / PAIR_VISIBLE_FRACTION) * (generation.height / generation.width);
-  const height = Math.min(frame.height - 2 * PAIR_LABEL_HEIGHT, preferredHeight);
+  const height = Math.min(frame.height - PAIR_LABEL_HEIGHT - PAIR_CONTROLS_HEIGHT, preferredHeight);
   const view = { generation, zoom, frame: { width, height } };
   const labels = [common.before, showsBefore ? common.before : common.after];
   return (
     <View
       className="justify-center overflow-hidden rounded-card bg-fill-strong"
-      style={[frame, { paddingBottom: PAIR_LABEL_HEIGHT }]}
+      style={[frame, { paddingBottom: PAIR_CONTROLS_HEIGHT }]}
     >
       <View className="flex-row items-center" style={{ height: PAIR_LABEL_HEIGHT }}>
         {labels.map((label, index) => (

@@ -15,7 +15,7 @@ import { Preferences } from './preferences';
 import { Section } from './section';
 import { StorageSetting } from './storage-setting';
 
-const SHOWN_OF_ID = 4;
+const ID_SUFFIX_LENGTH = 4;
 
 export function SettingsScreen(): ReactElement {
   const t = useMessages(SETTINGS);
@@ -39,11 +39,7 @@ export function SettingsScreen(): ReactElement {
           trailing={<Text tone="muted">{Constants.expoConfig?.version}</Text>}
         />
         {anonId !== null && (
-          <ListRow
-            icon="incognito"
-            label={t.anonId}
-            trailing={<Text tone="muted">•••• {anonId.slice(-SHOWN_OF_ID)}</Text>}
-          />
+          <ListRow icon="incognito" label={t.anonId} detail={`•••• ${anonId.slice(-ID_SUFFIX_LENGTH)}`} />
         )}
       </Section>
       <DeleteAll />

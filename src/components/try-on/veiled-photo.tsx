@@ -35,7 +35,13 @@ export function VeiledPhoto({ order: { photo, styleId } }: { order: Order }): Re
   return (
     <View className="max-h-[760px] min-h-56 grow pb-12">
       <View className="flex-1 overflow-hidden rounded-sheet bg-fill-strong">
-        <Picture source={source} label={t.yourPhoto} cachePolicy="none" className="flex-1" />
+        <Picture
+          source={source}
+          label={t.yourPhoto}
+          cachePolicy="none"
+          contentPosition={{ top: '35%' }}
+          className="flex-1"
+        />
         <Animated.View style={[StyleSheet.absoluteFill, veil]}>
           <View className="flex-1 bg-canvas" />
         </Animated.View>

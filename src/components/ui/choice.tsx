@@ -36,7 +36,7 @@ export function Choice({ label, detail, selected, leading, className, ...rest }:
       </View>
       <Icon
         name={selected ? 'check-circle' : 'circle-outline'}
-        className={selected ? 'text-primary' : 'text-line-strong'}
+        className={selected ? 'text-primary' : 'text-muted'}
       />
     </Touchable>
   );

@@ -7,7 +7,13 @@ export default defineConfig({
   outputDir: `.cache/browser-results-${TEST_PORT}`,
   globalSetup: './test/browser/support/export-site.ts',
   fullyParallel: true,
-  workers: 2,
+  // The launcher's slow bundle goes first, so that it overlaps the other tests.
+  projects: [
+    { name: 'launcher', testMatch: 'launcher.spec.ts' },
+    { name: 'export', testIgnore: 'launcher.spec.ts' },
+  ],
+  // The tests often wait on timers, so three workers keep two cores busy.
+  workers: 3,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -12,8 +12,7 @@ export default defineConfig({
     { name: 'launcher', testMatch: 'launcher.spec.ts' },
     { name: 'export', testIgnore: 'launcher.spec.ts' },
   ],
-  // The tests often wait on timers, so three workers keep two cores busy.
-  workers: 3,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },

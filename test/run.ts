@@ -3,7 +3,6 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { NODE_OPTIONS } from './support/node-options';
 import { ensurePrerequisites } from './support/prerequisites';
 
 const DENO_CONFIG = ['--config', 'supabase/functions/deno.json'];
@@ -52,7 +51,7 @@ async function run(step: string) {
   console.log(`Running ${step}…`);
   // Deno fetches the functions' packages itself, and should trust what the rest of the computer does.
   const child = spawn(command, args, {
-    env: { DENO_TLS_CA_STORE: 'mozilla,system', NODE_OPTIONS, ...process.env },
+    env: { DENO_TLS_CA_STORE: 'mozilla,system', ...process.env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const output: Buffer[] = [];

@@ -4,10 +4,12 @@ import { join } from 'node:path';
 import { before, describe, test } from 'node:test';
 import { BLANK_SETTINGS, expo } from '../support/site';
 
-const FOLDER = '.cache/release';
+const OUTPUT_DIRECTORY = '.cache/release';
+/** A cold phone export takes over a minute, so iOS is opt-in. .ci/run sets FORELOCK_TEST_IOS. */
+const PHONE_PLATFORMS = process.env.FORELOCK_TEST_IOS ? ['ios', 'android'] : ['android'];
 
 function filesOf(platform: string, ending: string) {
-  const folder = join(FOLDER, platform === 'web' ? 'web' : 'phones', '_expo/static/js', platform);
+  const folder = join(OUTPUT_DIRECTORY, platform === 'web' ? 'web' : 'phones', '_expo/static/js', platform);
   return readdirSync(folder)
     .filter((name) => name.endsWith(ending))
     .map((name) => readFileSync(join(folder, name), 'utf8'));
@@ -25,21 +27,18 @@ function sourcesOf(platform: string): { path: string; text: string }[] {
 
 before(async () => {
   const release = (...options: string[]) => expo(['export', '--source-maps', ...options], BLANK_SETTINGS);
-  await release('--platform', 'web', '--output-dir', `${FOLDER}/web`);
+  await release('--platform', 'web', '--output-dir', `${OUTPUT_DIRECTORY}/web`);
   // Minifying and compiling take minutes, and add nothing to a bundle.
   await release(
-    '--platform',
-    'ios',
-    '--platform',
-    'android',
+    ...PHONE_PLATFORMS.flatMap((platform) => ['--platform', platform]),
     '--no-minify',
     '--no-bytecode',
     '--output-dir',
-    `${FOLDER}/phones`,
+    `${OUTPUT_DIRECTORY}/phones`,
   );
 });
 
-for (const platform of ['ios', 'android', 'web']) {
+for (const platform of [...PHONE_PLATFORMS, 'web']) {
   describe(`The ${platform} release export`, () => {
     test('holds the real adapters, and nothing from dev/, test/ or art/', () => {
       const paths = sourcesOf(platform).map(({ path }) => path);

@@ -7,7 +7,6 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import serve from 'serve-handler';
-import { NODE_OPTIONS } from './node-options';
 
 /** The first of a hundred ports that the tests may use. */
 export const TEST_PORT = Number(process.env.FORELOCK_TEST_PORT ?? 25300);
@@ -27,7 +26,6 @@ export async function expo(args: string[], settings = {}, cwd = '.') {
   );
   const env = {
     ...Object.fromEntries(inherited),
-    NODE_OPTIONS,
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_NO_DOTENV: '1',

@@ -1,2 +1,0 @@
-/** A larger young generation shortens garbage collection in Babel, ESLint and Metro. */
-export const NODE_OPTIONS = '--max-semi-space-size=64';

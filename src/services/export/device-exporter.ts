@@ -1,9 +1,8 @@
 import { PixelRatio, Platform } from 'react-native';
 import { resizePicture } from '@/services/files/resize-picture';
+import { JPEG_QUALITY } from '@/services/photo/limits';
 import { AppError } from '@/types/failure';
 import type { Exporter } from './exporter';
-
-const JPEG_QUALITY = 0.92;
 
 export const exporter: Exporter = {
   // One device pixel each: a view three times that size can come out blank on iOS.
